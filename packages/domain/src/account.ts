@@ -1,0 +1,19 @@
+export type AccountPlan = 'free' | 'ad_free';
+
+/** The signed-in user. Tokens are kept in the keystore and never in this record. */
+export interface Account {
+  id: string;
+  email: string;
+  displayName: string;
+}
+
+export interface AccessTokenProvider {
+  /** Resolves with an unexpired token, refreshing it first if necessary. */
+  getAccessToken(): Promise<string>;
+  /**
+   * Resolves with a replacement for `rejectedToken`; concurrent callers share one refresh.
+   * Rejects with `UnauthorizedError` only when the refresh is refused, and with `OfflineError`
+   * or `TransientError` during an outage.
+   */
+  refreshAccessToken(rejectedToken: string): Promise<string>;
+}
