@@ -1,6 +1,8 @@
 const UNTRANSPILED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
+  '@dr.pogodin',
+  '@notifee',
   '@react-navigation',
   '@shopify/flash-list',
   'lucide-react-native',
