@@ -7,6 +7,11 @@ export interface Account {
   displayName: string;
 }
 
+/** The user approved the consent page without granting access to the drive. */
+export class DriveScopeMissingError extends Error {
+  override readonly name = 'DriveScopeMissingError';
+}
+
 export interface AccessTokenProvider {
   /** Resolves with an unexpired token, refreshing it first if necessary. */
   getAccessToken(): Promise<string>;
