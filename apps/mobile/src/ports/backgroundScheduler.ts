@@ -16,6 +16,8 @@ export interface BackgroundScheduler {
   cancelTasks(): Promise<void>;
   /** Keeps JavaScript timers and the CPU running until `task` settles. Calls may overlap. */
   runWithWakeLock<Result>(task: () => Promise<Result>): Promise<Result>;
+  /** True on external power. A run under a foreground service outlives its task's constraints. */
+  isCharging(): Promise<boolean>;
   isBatteryRestricted(): Promise<boolean>;
   openBatterySettings(): Promise<void>;
 }
