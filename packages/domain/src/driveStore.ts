@@ -6,6 +6,9 @@ export const DRIVE_ROOT_ALIAS = 'root';
 /** Transfers of more than this many bytes are resumable. */
 export const RESUMABLE_THRESHOLD_BYTES = 5_000_000;
 
+/** The size of one request of a resumable upload. */
+export const DEFAULT_CHUNK_BYTES = 16 * 1024 * 1024;
+
 export const MAX_ITEMS_PER_PAIR = 200_000;
 export const MAX_DIRECTORY_DEPTH = 100;
 
