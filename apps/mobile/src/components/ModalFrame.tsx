@@ -1,0 +1,108 @@
+import { radius, spacing } from '@pairfold/theme';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { useTheme } from '../hooks/useTheme';
+import { ModalHeader, type ModalHeaderProps } from './ModalHeader';
+
+export interface ModalProps extends PropsWithChildren, ModalHeaderProps {
+  isVisible: boolean;
+  /** Called for the hardware back button and for a press on the scrim. */
+  onDismiss: () => void;
+  /** Called when the closing animation has ended. */
+  onHidden?: () => void;
+  /** Stays in view below the scrolling `children`. */
+  footer?: ReactNode;
+}
+
+const ANIMATIONS = {
+  sheet: { animationIn: 'slideInUp', animationOut: 'slideOutDown' },
+  dialog: { animationIn: 'fadeIn', animationOut: 'fadeOut' },
+} as const;
+const ANIMATION_DURATION_MS = 220;
+
+/** The implementation of `BottomSheet` and `Dialog`. */
+export function ModalFrame({
+  variant,
+  isVisible,
+  onDismiss,
+  onHidden,
+  footer,
+  children,
+  ...headerProps
+}: ModalProps & { variant: keyof typeof ANIMATIONS }): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  // react-native-animatable replaces a duration of 0 with its default of one second.
+  const durationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
+  const isSheet = variant === 'sheet';
+  const bottomInset = isSheet
+    ? { paddingBottom: insets.bottom }
+    : { marginBottom: insets.bottom + spacing.gap };
+  return (
+    <Modal
+      isVisible={isVisible}
+      onBackButtonPress={onDismiss}
+      onBackdropPress={onDismiss}
+      onModalHide={onHidden}
+      {...ANIMATIONS[variant]}
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      backdropTransitionInTiming={durationMs}
+      backdropTransitionOutTiming={durationMs}
+      backdropColor={colors.scrim}
+      backdropOpacity={1}
+      deviceHeight={frame.height}
+      useNativeDriver
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, isSheet ? styles.sheetContainer : styles.dialogContainer]}
+      >
+        <View
+          style={[
+            styles.surface,
+            styles[variant],
+            bottomInset,
+            { backgroundColor: colors.surface, marginTop: insets.top + spacing.gap },
+          ]}
+        >
+          {isSheet && <View style={[styles.handle, { backgroundColor: colors.progressTrack }]} />}
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            <ModalHeader {...headerProps} />
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.content}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  container: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  sheetContainer: { justifyContent: 'flex-end' },
+  dialogContainer: { justifyContent: 'center', paddingHorizontal: spacing.screen },
+  surface: { flexShrink: 1, width: '100%', maxWidth: 560 },
+  sheet: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  dialog: {
+    paddingTop: spacing.screen,
+    paddingBottom: spacing.smallGap,
+    borderRadius: radius.dialog,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: 11,
+    borderRadius: radius.pill,
+  },
+  content: { gap: spacing.gap, paddingHorizontal: spacing.screen, paddingBottom: spacing.gap },
+});

@@ -1,0 +1,45 @@
+import { radius, spacing } from '@pairfold/theme';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../hooks/useTheme';
+import { AppText } from './AppText';
+
+interface StatTilesProps {
+  stats: { label: string; value: string }[];
+}
+
+/** A row of three figures, which wrap when they do not fit. */
+export function StatTiles({ stats }: StatTilesProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.row}>
+      {stats.map(({ label, value }) => (
+        <View
+          key={label}
+          accessible
+          aria-label={`${label}: ${value}`}
+          style={[styles.tile, { backgroundColor: colors.surfaceInset }]}
+        >
+          <AppText variant="caption" color="textSecondary">
+            {label}
+          </AppText>
+          <AppText variant="rowTitle">{value}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.smallGap },
+  tile: {
+    flexGrow: 1,
+    minWidth: '31%',
+    maxWidth: '100%',
+    paddingLeft: 12,
+    paddingRight: 4,
+    paddingVertical: 8,
+    borderRadius: radius.iconTile,
+  },
+});

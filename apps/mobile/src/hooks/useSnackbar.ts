@@ -1,0 +1,11 @@
+import { createContext } from 'react';
+
+import { useRequiredContext } from './useRequiredContext';
+
+type ShowSnackbar = (message: string) => void;
+
+export const SnackbarContext = createContext<ShowSnackbar | null>(null);
+
+export function useSnackbar(): ShowSnackbar {
+  return useRequiredContext(SnackbarContext, 'SnackbarContext');
+}
