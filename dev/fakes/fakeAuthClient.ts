@@ -8,6 +8,7 @@ import {
 import type { AuthClient } from '@pairfold/mobile/src/ports/authClient';
 
 import { type ConsentSelection, getTestAccount } from '../testAccounts';
+import { createListenerSet } from './listenerSet';
 
 const TOKEN_LIFETIME_SECONDS = 3600;
 
@@ -32,7 +33,7 @@ export interface FakeAuthClient extends AuthClient {
 
 /** The state outlives the app's services, so a test restarts the app with the same instance. */
 export function createFakeAuthClient(): FakeAuthClient {
-  const listeners = new Set<(accountId: string | null) => void>();
+  const { addListener, notifyListeners } = createListenerSet<string | null>();
   let signedInAccountId: string | null = null;
   let isGrantRevoked = false;
 
@@ -63,7 +64,7 @@ export function createFakeAuthClient(): FakeAuthClient {
     setSignedInAccountId(accountId) {
       if (accountId !== signedInAccountId) {
         signedInAccountId = accountId;
-        listeners.forEach((listener) => listener(accountId));
+        notifyListeners(accountId);
       }
     },
     revokeGrant() {
@@ -84,9 +85,8 @@ export function createFakeAuthClient(): FakeAuthClient {
       client.setSignedInAccountId(customToken);
     },
     onAuthStateChanged(listener) {
-      listeners.add(listener);
       void Promise.resolve().then(() => listener(signedInAccountId));
-      return () => listeners.delete(listener);
+      return addListener(listener);
     },
     async refreshDriveToken() {
       const accountId = signedInAccountId;

@@ -1,3 +1,6 @@
+/** The Firestore collection with one document per account, keyed by `Account.id`. */
+export const ACCOUNTS_COLLECTION = 'accounts';
+
 export type AccountPlan = 'free' | 'ad_free';
 
 /** The signed-in user. Tokens are kept in the keystore and never in this record. */

@@ -177,6 +177,12 @@ export function createAccountLifecycle(options: AccountLifecycleOptions): Accoun
       // Also after a deletion, because a scheduled run can start during its request.
       await stopAllRuns();
       await endSession(null);
+    } catch (error) {
+      // Firebase refused the user, so the deletion can be repeated only after a new sign-in.
+      if (error instanceof UnauthorizedError) {
+        await endSession('refresh_refused');
+      }
+      throw error;
     } finally {
       isSignOutRequested = false;
     }
