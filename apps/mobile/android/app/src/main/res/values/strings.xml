@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Pairfold</string>
+    <string name="app_name" translatable="false">Pairfold</string>
 </resources>
