@@ -1,0 +1,58 @@
+import type { LogAction, LogEntry, LogMessage, SyncErrorCode } from '@pairfold/domain';
+import { isToday } from 'date-fns/isToday';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Ban from 'lucide-react-native/icons/ban';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Copy from 'lucide-react-native/icons/copy';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../hooks/useFormatters';
+import { joinDetails } from '../i18n/joinDetails';
+import { ListRow } from './ListRow';
+import { SYNC_ERROR_ICONS, type Appearance } from './syncAppearances';
+
+const ACTION_APPEARANCES: Record<LogAction, Appearance> = {
+  upload: { icon: ArrowUp, tone: 'primary' },
+  download: { icon: ArrowDown, tone: 'success' },
+  create_folder: { icon: FolderPlus, tone: 'tertiary' },
+  move: { icon: FolderInput, tone: 'tertiary' },
+  delete: { icon: Trash2, tone: 'error' },
+  skip: { icon: Ban, tone: 'neutral' },
+  conflict: { icon: Copy, tone: 'warning' },
+  error: { icon: CircleAlert, tone: 'error' },
+};
+
+function isSyncErrorCode(message: LogMessage): message is SyncErrorCode {
+  return message in SYNC_ERROR_ICONS;
+}
+
+export function LogEntryRow({ entry }: { entry: LogEntry }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDay, formatSize, formatTime } = useFormatters();
+  const { action, at, message, relativePath, size } = entry;
+  const description = isSyncErrorCode(message)
+    ? t(`pair.error.${message}.title`)
+    : t(`log.message.${message}`);
+  const rowProps = {
+    ...ACTION_APPEARANCES[action],
+    value: isToday(at) ? formatTime(at) : formatDay(at),
+  };
+
+  if (relativePath === '') {
+    return <ListRow {...rowProps} title={description} />;
+  }
+  return (
+    <ListRow
+      {...rowProps}
+      title={relativePath}
+      isTitlePath
+      subtitle={joinDetails(description, size !== null && formatSize(size))}
+      subtitleColor={action === 'error' ? 'error' : 'textSecondary'}
+    />
+  );
+}
