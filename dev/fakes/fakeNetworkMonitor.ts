@@ -5,6 +5,7 @@ import { createListenerSet } from './listenerSet';
 export interface FakeNetworkMonitor extends NetworkMonitor {
   /** With `isSilent`, no listener is called, as when Android changes only the metered flag. */
   setStatus(status: NetworkStatus, options?: { isSilent?: boolean }): void;
+  isOffline(): boolean;
 }
 
 export function createFakeNetworkMonitor(): FakeNetworkMonitor {
@@ -12,6 +13,7 @@ export function createFakeNetworkMonitor(): FakeNetworkMonitor {
   let currentStatus: NetworkStatus = 'unmetered';
   return {
     getStatus: () => Promise.resolve(currentStatus),
+    isOffline: () => currentStatus === 'offline',
     addListener,
     setStatus(status, { isSilent = false } = {}) {
       currentStatus = status;

@@ -1,0 +1,27 @@
+import { containsPath, type LocalStorage } from '@pairfold/domain';
+
+import type { StorageAccess } from '../../ports/storageAccess';
+import type { LocalSelection } from '../appServices';
+
+/** Android mounts a card under its volume serial, which identifies one that is removed, too. */
+const REMOVABLE_VOLUME_PATTERN = /^\/storage\/[0-9A-F]{4}[0-9A-F-]{5,}(\/|$)/i;
+
+async function getLocalStorage(storageAccess: StorageAccess, path: string): Promise<LocalStorage> {
+  if (containsPath(storageAccess.primaryStoragePath, path)) {
+    return 'primary';
+  }
+  const volumes = await storageAccess.listVolumes();
+  const isOnVolume = volumes.some((volume) => containsPath(volume.path, path));
+  if (isOnVolume || REMOVABLE_VOLUME_PATTERN.test(path)) {
+    return 'sdcard';
+  }
+  return containsPath('/data', path) ? 'internal' : 'system';
+}
+
+export async function resolveLocalSelection(
+  storageAccess: StorageAccess,
+  path: string,
+): Promise<LocalSelection> {
+  const localUri = await storageAccess.getCanonicalPath(path);
+  return { localUri, localStorage: await getLocalStorage(storageAccess, localUri) };
+}

@@ -1,0 +1,88 @@
+import pLimit from 'p-limit';
+
+import type { ProgressNotification } from '../../ports/notifier';
+import type { ServiceContext } from '../serviceContext';
+
+/** Android drops the updates of an app that posts more than a few in one second. */
+const UPDATE_INTERVAL_MS = 1000;
+
+/** The foreground service and its progress notification. No method rejects. */
+export interface ForegroundService {
+  /**
+   * Resolves with false when Android refuses the service. The answer is reused until
+   * `stopService`, unless `retriesRefusal` is set.
+   */
+  startService(options?: { retriesRefusal: boolean }): Promise<boolean>;
+  stopService(): Promise<void>;
+}
+
+export function createForegroundService({
+  stores,
+  notifier,
+  i18n,
+  errorLog,
+}: ServiceContext): ForegroundService {
+  // An update that overtook hideProgress would start the service again.
+  const runExclusively = pLimit(1);
+  let startResult: Promise<boolean> | null = null;
+  let isRunning = false;
+  let lastUpdateTime = 0;
+
+  function createNotification(): ProgressNotification {
+    const progress = stores.progress.getState().overallProgress;
+    const text = {
+      channelName: i18n.t('notifications.progressChannel'),
+      title: i18n.t('notifications.progressTitle'),
+      stopLabel: i18n.t('notifications.stop'),
+    };
+    if (progress?.phase !== 'transferring') {
+      return { ...text, body: i18n.t('notifications.scanning'), fraction: null };
+    }
+    const { completedFileCount, totalFileCount, transferredBytes, totalBytes } = progress;
+    const fraction =
+      totalBytes > 0 ? transferredBytes / totalBytes : completedFileCount / totalFileCount;
+    return {
+      ...text,
+      body: i18n.t('notifications.progressBody', { completedFileCount, count: totalFileCount }),
+      fraction: Math.min(fraction, 1),
+    };
+  }
+
+  async function showProgress(): Promise<boolean> {
+    const isShown = await errorLog.runGuarded('showProgress', () =>
+      notifier.showProgress(createNotification()),
+    );
+    return isShown ?? false;
+  }
+
+  stores.progress.subscribe(({ overallProgress }, previous) => {
+    const isDue =
+      overallProgress?.phase !== previous.overallProgress?.phase ||
+      Math.abs(Date.now() - lastUpdateTime) >= UPDATE_INTERVAL_MS;
+    if (startResult && overallProgress && isDue) {
+      lastUpdateTime = Date.now();
+      void runExclusively(() => isRunning && showProgress());
+    }
+  });
+
+  return {
+    startService(options) {
+      if (startResult === null || options?.retriesRefusal) {
+        startResult = runExclusively(async () => {
+          isRunning ||= await showProgress();
+          return isRunning;
+        });
+      }
+      return startResult;
+    },
+    stopService() {
+      startResult = null;
+      return runExclusively(async () => {
+        if (isRunning) {
+          isRunning = false;
+          await errorLog.runGuarded('hideProgress', () => notifier.hideProgress());
+        }
+      });
+    },
+  };
+}

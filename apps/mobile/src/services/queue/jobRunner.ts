@@ -1,0 +1,158 @@
+import type { SyncErrorCode, SyncRun } from '@pairfold/domain';
+
+import { createRestoredRoot } from '../backup/restoredRoots';
+import type { ConflictPrompter } from '../decisions/conflictPrompter';
+import type { ReportPublisher } from '../decisions/reportPublisher';
+import type { SyncPermissions } from '../device/syncPermissions';
+import type { AlertService } from '../notifications/alertService';
+import type { ForegroundService } from '../notifications/foregroundService';
+import { getPair, patchPair } from '../pairs/pairRecords';
+import { createSyncTarget } from '../pairs/syncTarget';
+import type { ServiceContext } from '../serviceContext';
+import { INITIAL_PROGRESS, type ProgressTracker } from './progressTracker';
+import { findUnmetCondition } from './runConditions';
+import { createStartedRun, isRunComplete, saveRun } from './runHistory';
+import { abortJob, type SyncJob } from './syncJob';
+
+/** Performs the jobs that the queue starts. No method rejects. */
+export interface JobRunner {
+  /** Resolves with false, and leaves `job` aborted, when it may not run now. */
+  prepareJob(job: SyncJob): Promise<boolean>;
+  /** Runs the engine and records the SyncRun. */
+  runJob(job: SyncJob): Promise<SyncRun>;
+  /** Call when the last active job has ended. */
+  releaseResources(): Promise<void>;
+}
+
+export interface RunnerServices {
+  reports: ReportPublisher;
+  prompter: ConflictPrompter;
+  alerts: AlertService;
+  progress: ProgressTracker;
+  foregroundService: ForegroundService;
+  permissions: SyncPermissions;
+}
+
+const CONNECTION_ERRORS: (SyncErrorCode | null)[] = ['offline', 'drive_unavailable'];
+
+export function createJobRunner(
+  context: ServiceContext,
+  { reports, prompter, alerts, progress, foregroundService, permissions }: RunnerServices,
+): JobRunner {
+  const { stores, errorLog, getEngine } = context;
+
+  function promptNewConflicts({ pairId, options }: SyncJob): void {
+    if (options.trigger === 'manual') {
+      prompter.promptNewConflicts(pairId);
+    }
+  }
+
+  async function runEngine(job: SyncJob, { id: runId, trigger }: SyncRun): Promise<SyncRun> {
+    const { pairId } = job;
+    const pair = getPair(stores, pairId);
+    const engine = await getEngine();
+    await createRestoredRoot(context, pair);
+    let hasUnpromptedReport = false;
+    return engine.runSync({
+      ...createSyncTarget(stores, pair, job.abortController.signal),
+      runId,
+      trigger,
+      decisions: job.options.decisions,
+      async canTransfer() {
+        const unmetCondition = await findUnmetCondition(context, job);
+        if (unmetCondition) {
+          abortJob(job, unmetCondition);
+        }
+        return unmetCondition === null;
+      },
+      onReport(report) {
+        reports.setReport(pairId, report);
+        hasUnpromptedReport = true;
+      },
+      onProgress(pairProgress) {
+        progress.updatePair(pairId, pairProgress);
+        if (pairProgress.totalFileCount > 0) {
+          void foregroundService.startService();
+        }
+        // A run that fails before planning reports its old conflicts, and no progress follows.
+        if (hasUnpromptedReport && pairProgress.phase === 'transferring') {
+          hasUnpromptedReport = false;
+          promptNewConflicts(job);
+        }
+      },
+    });
+  }
+
+  /** Makes the result independent of whether the engine or the queue noticed a network change. */
+  async function classifyRun(job: SyncJob, run: SyncRun): Promise<SyncRun> {
+    const isAbortedOffline = run.result === 'cancelled' && job.abortReason === 'offline';
+    if (!isAbortedOffline && !CONNECTION_ERRORS.includes(run.errorCode)) {
+      return run;
+    }
+    // Leaving Wi-Fi drops the connection first; cellular data takes over a moment later.
+    if ((await findUnmetCondition(context, job)) === 'metered' && job.abortReason !== 'stopped') {
+      job.abortReason = 'metered';
+      return { ...run, result: 'cancelled', errorCode: null };
+    }
+    return isAbortedOffline ? { ...run, result: 'failed', errorCode: 'offline' } : run;
+  }
+
+  function recordStart({ pairId, options }: SyncJob): SyncRun {
+    const run = createStartedRun(pairId, options.trigger);
+    saveRun(stores, run);
+    patchPair(stores, pairId, { lastError: null });
+    progress.updatePair(pairId, INITIAL_PROGRESS);
+    if (options.trigger === 'manual') {
+      void foregroundService.startService({ retriesRefusal: true });
+    }
+    if (!options.decisions) {
+      prompter.resetAskedConflicts(pairId);
+    }
+    return run;
+  }
+
+  async function recordEnd(job: SyncJob, run: SyncRun): Promise<void> {
+    saveRun(stores, run);
+    const completionTime = isRunComplete(run) && { lastSyncAt: run.endedAt };
+    patchPair(stores, job.pairId, { lastError: run.errorCode, ...completionTime });
+    if (isRunComplete(run)) {
+      promptNewConflicts(job);
+    }
+    await alerts.updatePairAlerts(run, job.options.trigger);
+  }
+
+  return {
+    async prepareJob(job) {
+      const unmetCondition = await errorLog.runGuarded('findUnmetCondition', () =>
+        findUnmetCondition(context, job),
+      );
+      // An offline job runs, so that the engine records and logs the failure.
+      if (unmetCondition && unmetCondition !== 'offline') {
+        abortJob(job, unmetCondition);
+      } else {
+        await permissions.requestPermissions();
+      }
+      return job.abortReason === null;
+    },
+
+    async runJob(job) {
+      const startedRun = recordStart(job);
+      const endedRun = await errorLog.runGuarded('runSync', async () =>
+        classifyRun(job, await runEngine(job, startedRun)),
+      );
+      const run: SyncRun = endedRun ?? {
+        ...startedRun,
+        endedAt: new Date().toISOString(),
+        result: 'failed',
+        errorCode: 'unexpected',
+      };
+      await recordEnd(job, run);
+      return run;
+    },
+
+    async releaseResources() {
+      progress.resetProgress();
+      await foregroundService.stopService();
+    },
+  };
+}
