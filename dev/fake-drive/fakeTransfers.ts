@@ -89,7 +89,7 @@ export function createFakeTransfers({
     while (!session.file) {
       const offset = session.content.size;
       const byteCount = Math.min(chunkSize, size - offset);
-      await options.onBeforeChunk?.(offset);
+      await options.onBeforeChunk?.(offset, offset + byteCount === size);
       await connection.runCall(
         { method: 'uploadChunk', ...subject, offset, byteCount },
         signal,

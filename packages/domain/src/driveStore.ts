@@ -70,8 +70,11 @@ export interface UploadOptions extends CreateOptions {
   uploadUri?: string;
   /** Awaited before the first chunk is sent to a new URI, so that the caller can persist it. */
   onUploadUri?: (uploadUri: string) => Promise<void>;
-  /** Awaited before each chunk with the bytes that the server has accepted. Reject to stop. */
-  onBeforeChunk?: (acceptedBytes: number) => Promise<void>;
+  /**
+   * Awaited before each chunk of a resumable upload, with the bytes that the server has accepted.
+   * The last chunk is the write that takes effect. Reject to stop.
+   */
+  onBeforeChunk?: (acceptedBytes: number, isLastChunk: boolean) => Promise<void>;
 }
 
 export interface DownloadOptions extends RequestOptions {
@@ -93,6 +96,7 @@ export interface DriveMove {
  * `getMeta` does not lag.
  */
 export interface DriveStore {
+  /** Rejects with `NotFoundError` for an unknown directory. A trashed one lists as empty. */
   list(folderId: string, options?: ListOptions): Promise<DriveFile[]>;
   /** Every descendant. Rejects with `LimitExceededError` as soon as the tree passes a limit. */
   listTree(folderId: string, options?: ListOptions): Promise<DriveFile[]>;
