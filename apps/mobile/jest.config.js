@@ -2,6 +2,7 @@ const UNTRANSPILED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
   '@dr.pogodin',
+  '@?firebase',
   '@notifee',
   '@react-navigation',
   '@shopify/flash-list',

@@ -25,6 +25,9 @@ async function exchangeCode(state: ProviderState, form: URLSearchParams): Promis
   if (computeCodeChallenge(form.get('code_verifier') ?? '') !== authorization.codeChallenge) {
     throw new OAuthError('invalid_grant', 'code_verifier does not match code_challenge');
   }
+  if (form.get('redirect_uri') !== TEST_OAUTH_CLIENT.redirectUrl) {
+    throw new OAuthError('redirect_uri_mismatch', 'redirect_uri differs from the authorization');
+  }
   const includesRefreshToken = authorization.includesRefreshToken && !faults.omitsRefreshToken;
   return {
     ...createAccessTokenFields(state, authorization),
