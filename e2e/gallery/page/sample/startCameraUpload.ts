@@ -1,0 +1,38 @@
+import type { SampleEnvironment } from './sampleEnvironment';
+import type { SampleFiles } from './sampleFiles';
+import type { SamplePairs } from './samplePairs';
+
+const PHOTO_COUNT = 38;
+const VIDEO_NAMES = ['VID_0410.mp4', 'VID_0411.mp4', 'VID_0412.mp4'];
+const VIDEO_BYTES = 320e6;
+const HELD_OFFSET = 180e6;
+const SIMULATED_BYTES_PER_SECOND = 11.4e6;
+
+/** Resolves when the photos are uploaded and every video is held at `HELD_OFFSET`. */
+export async function startCameraUpload(
+  { services, fakes, setMinutesAgo, waitForever }: SampleEnvironment,
+  sample: SampleFiles & SamplePairs,
+): Promise<void> {
+  let secondsAgo = 60;
+  await setMinutesAgo(2);
+  sample.writePhotos(PHOTO_COUNT);
+  VIDEO_NAMES.forEach((name) => sample.writeLocalFile(`DCIM/Camera/${name}`, VIDEO_BYTES));
+  await setMinutesAgo(secondsAgo / 60);
+
+  await new Promise<void>((resolve) => {
+    let heldVideoCount = 0;
+    fakes.driveStore.hooks.beforeCall = ({ offset = 0, byteCount = 0 }) => {
+      if (offset < HELD_OFFSET) {
+        // Advancing the clock gives the progress card its speed without a real delay.
+        secondsAgo -= byteCount / SIMULATED_BYTES_PER_SECOND;
+        return setMinutesAgo(secondsAgo / 60);
+      }
+      heldVideoCount += 1;
+      if (heldVideoCount === VIDEO_NAMES.length) {
+        resolve();
+      }
+      return waitForever();
+    };
+    void services.sync.syncPair(sample.getPair('Camera').id);
+  });
+}
