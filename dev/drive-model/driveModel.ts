@@ -174,7 +174,7 @@ export class DriveModel {
       : this.createItem({ id: generatedId, parentId, name, content, modifiedTime });
   }
 
-  private resolveAlias(fileId: string): string {
+  resolveAlias(fileId: string): string {
     return fileId === DRIVE_ROOT_ALIAS ? this.rootId : fileId;
   }
 

@@ -1,0 +1,56 @@
+/** Timers fire late. A link may make up this much lost time, so that it reaches its full rate. */
+const TIMER_SLACK_MS = 5;
+
+export interface LinkSettings {
+  /** Added to every request. */
+  latencyMs: number;
+  /** Shared by all connections. */
+  uploadBitsPerSecond: number;
+  downloadBitsPerSecond: number;
+  /** Writes above this rate get 403 `userRateLimitExceeded`. Upload chunks do not count. */
+  writesPerSecond: number;
+}
+
+export const UNLIMITED_LINK: LinkSettings = {
+  latencyMs: 0,
+  uploadBitsPerSecond: Infinity,
+  downloadBitsPerSecond: Infinity,
+  writesPerSecond: Infinity,
+};
+
+async function waitForDelay(delayMs: number): Promise<void> {
+  if (delayMs > 0) {
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+  }
+}
+
+/** Simulates the network and the drive's write limit. `settings` may change at any time. */
+export class Link {
+  private readonly busyUntil = { upload: 0, download: 0 };
+  private writesBusyUntil = 0;
+
+  constructor(readonly settings: LinkSettings) {}
+
+  waitForLatency(): Promise<void> {
+    return waitForDelay(this.settings.latencyMs);
+  }
+
+  waitForTransfer(direction: 'upload' | 'download', byteCount: number): Promise<void> {
+    const now = performance.now();
+    const durationMs = ((byteCount * 8) / this.settings[`${direction}BitsPerSecond`]) * 1000;
+    const endTime = Math.max(this.busyUntil[direction], now - TIMER_SLACK_MS) + durationMs;
+    this.busyUntil[direction] = endTime;
+    return waitForDelay(endTime - now);
+  }
+
+  /** A token bucket that holds one second of writes. */
+  admitWrite(): boolean {
+    const now = performance.now();
+    const endTime = Math.max(this.writesBusyUntil, now) + 1000 / this.settings.writesPerSecond;
+    if (this.writesBusyUntil > now && endTime > now + 1000) {
+      return false;
+    }
+    this.writesBusyUntil = endTime;
+    return true;
+  }
+}

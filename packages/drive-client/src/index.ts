@@ -1,0 +1,1 @@
+export { createDriveClient, type DriveClientOptions } from './driveClient';
