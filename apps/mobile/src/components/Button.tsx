@@ -12,12 +12,14 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import type { IconComponent } from './iconComponent';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 type ButtonVariant = 'filled' | 'tonal' | 'outlined';
 
-export interface ButtonProps {
+export interface ButtonProps extends Pick<TouchableProps, 'role' | 'aria-selected'> {
   label: string;
+  /** Keeps `label` on one line, shortened in the middle. */
+  isLabelPath?: boolean;
   onPress: () => void;
   /** Replaces `label` for TalkBack, where several buttons share one label. */
   accessibilityLabel?: string;
@@ -51,6 +53,7 @@ function getButtonColors(colors: ThemeColors, variant: ButtonVariant, tone: Tone
 
 export function Button({
   label,
+  isLabelPath,
   onPress,
   accessibilityLabel = label,
   icon: Icon,
@@ -61,6 +64,7 @@ export function Button({
   isDisabled = false,
   isBusy = false,
   style,
+  ...accessibilityProps
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = getButtonColors(colors, variant, tone);
@@ -68,6 +72,7 @@ export function Button({
   const iconSize = isSmall ? 16 : 19;
   return (
     <Touchable
+      {...accessibilityProps}
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled}
@@ -89,6 +94,7 @@ export function Button({
       {!isIconOnly && (
         <AppText
           variant={isSmall ? 'label' : 'rowTitle'}
+          isPath={isLabelPath}
           style={[styles.label, { color: foreground }]}
         >
           {label}

@@ -12,6 +12,10 @@ export interface ModalProps extends PropsWithChildren, ModalHeaderProps {
   isVisible: boolean;
   /** Called for the hardware back button and for a press on the scrim. */
   onDismiss: () => void;
+  /** Replaces `onDismiss` for a press on the scrim. */
+  onScrimPress?: () => void;
+  /** Called when the opening animation has ended. */
+  onShown?: () => void;
   /** Called when the closing animation has ended. */
   onHidden?: () => void;
   /** Stays in view below the scrolling `children`. */
@@ -29,6 +33,8 @@ export function ModalFrame({
   variant,
   isVisible,
   onDismiss,
+  onScrimPress = onDismiss,
+  onShown,
   onHidden,
   footer,
   children,
@@ -47,7 +53,8 @@ export function ModalFrame({
     <Modal
       isVisible={isVisible}
       onBackButtonPress={onDismiss}
-      onBackdropPress={onDismiss}
+      onBackdropPress={onScrimPress}
+      onModalShow={onShown}
       onModalHide={onHidden}
       {...ANIMATIONS[variant]}
       animationInTiming={durationMs}

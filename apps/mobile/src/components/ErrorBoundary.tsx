@@ -1,0 +1,26 @@
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
+
+interface ErrorBoundaryProps extends PropsWithChildren {
+  /** `resetError` mounts the children again. */
+  renderFallback: (resetError: () => void) => ReactNode;
+}
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+/** Without a boundary, a render error ends the process together with any run in progress. */
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  override render(): ReactNode {
+    const { renderFallback, children } = this.props;
+    return this.state.hasError
+      ? renderFallback(() => this.setState({ hasError: false }))
+      : children;
+  }
+}

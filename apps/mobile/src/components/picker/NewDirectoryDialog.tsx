@@ -1,0 +1,111 @@
+import type { SyncSide } from '@pairfold/domain';
+import { useMutation } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { useModal } from '../../hooks/useModal';
+import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { Dialog } from '../Dialog';
+import { Notice } from '../Notice';
+import { TextField } from '../TextField';
+import { validateDirectoryName } from './validateDirectoryName';
+
+interface NewDirectoryDialogProps<Directory> {
+  side: SyncSide;
+  parentName: string;
+  /** Resolves with null when `name` is taken. */
+  createDirectory: (name: string) => Promise<Directory | null>;
+  onCreated: (directory: Directory) => void;
+  onClosed: () => void;
+}
+
+export function NewDirectoryDialog<Directory>({
+  side,
+  parentName,
+  createDirectory,
+  onCreated,
+  onClosed,
+}: NewDirectoryDialogProps<Directory>): ReactElement {
+  const { t } = useTranslation();
+  const { modalProps, closeModal } = useModal(onClosed);
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
+    mode: 'onChange',
+    defaultValues: { name: '' },
+  });
+  const creation = useMutation({ mutationFn: createDirectory });
+  const isBusy = creation.isPending || !modalProps.isVisible;
+
+  function validateName(name: string): string | true {
+    const nameError = validateDirectoryName(name.trim(), side);
+    return nameError === null || t(`common.newDirectory.nameError.${nameError}`);
+  }
+
+  function handleResult(directory: Directory | null): void {
+    if (directory === null) {
+      setError('name', { message: t('common.newDirectory.nameError.duplicate') });
+    } else {
+      closeModal(() => onCreated(directory));
+    }
+  }
+
+  function submitForm(): void {
+    if (!isBusy) {
+      void handleSubmit(({ name }) => creation.mutate(name.trim(), { onSuccess: handleResult }))();
+    }
+  }
+
+  return (
+    <Dialog
+      {...modalProps}
+      icon={FolderPlus}
+      title={t('common.newDirectory.title')}
+      subtitle={t('common.newDirectory.location', { name: parentName })}
+      // Android shows no keyboard for `autoFocus` while the dialog's window is opening.
+      onShown={() => setFocus('name')}
+      onScrimPress={formState.isDirty ? () => Keyboard.dismiss() : undefined}
+      footer={
+        <ButtonRow>
+          <Button
+            label={t('common.cancel')}
+            variant="tonal"
+            tone="neutral"
+            onPress={modalProps.onDismiss}
+          />
+          <Button
+            label={t('common.newDirectory.create')}
+            isDisabled={!formState.isValid}
+            isBusy={creation.isPending}
+            onPress={submitForm}
+          />
+        </ButtonRow>
+      }
+    >
+      <Controller
+        control={control}
+        name="name"
+        rules={{ validate: validateName }}
+        render={({ field: { ref, value, onChange }, fieldState: { error } }) => (
+          <TextField
+            ref={ref}
+            label={t('common.newDirectory.nameLabel')}
+            value={value}
+            errorMessage={error?.message}
+            autoCorrect={false}
+            enterKeyHint="done"
+            submitBehavior="submit"
+            onChangeText={onChange}
+            onSubmitEditing={submitForm}
+          />
+        )}
+      />
+      {creation.isError && (
+        <Notice tone="error" icon={CircleAlert} message={t(`${side}Picker.createFailed`)} />
+      )}
+    </Dialog>
+  );
+}
