@@ -1,0 +1,72 @@
+import { spacing } from '@pairfold/theme';
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Logo } from '../../components/Logo';
+import { Screen, ScrollContent } from '../../components/Screen';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useServices } from '../../hooks/useServices';
+import { AccountNotice } from './AccountNotice';
+import { FeatureList } from './FeatureList';
+
+function SignInFooter(): ReactElement {
+  const { t } = useTranslation();
+  const { account } = useServices();
+  const isSigningIn = useAppStore('account', ({ status }) => status !== 'signed_out');
+  const notice = useAppStore('account', (state) => state.notice);
+  const isOffline = useAppStore('device', ({ networkStatus }) => networkStatus === 'offline');
+  return (
+    <>
+      {notice && <AccountNotice notice={isOffline ? 'offline' : notice} />}
+      <Button
+        label={isSigningIn ? t('account.signingIn') : t('account.chooseAccount')}
+        icon={CircleUserRound}
+        isBusy={isSigningIn}
+        isDisabled={isOffline && !isSigningIn}
+        onPress={() => void account.signIn()}
+      />
+      <AppText variant="caption" color="textSecondary" style={styles.hint}>
+        {t('account.consentHint')}
+      </AppText>
+    </>
+  );
+}
+
+export function AccountScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
+  return (
+    <Screen footer={<SignInFooter />}>
+      <ScrollContent>
+        <View style={styles.introduction}>
+          <Logo size={isCompact ? 64 : 96} />
+          <AppText role="heading" variant="display" style={styles.appName}>
+            Pairfold
+          </AppText>
+          <AppText color="textSecondary" style={styles.tagline}>
+            {t('account.tagline')}
+          </AppText>
+        </View>
+        <FeatureList />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.smallGap,
+    paddingVertical: spacing.gap,
+  },
+  appName: { marginTop: spacing.smallGap },
+  tagline: { maxWidth: 300, fontSize: 16, lineHeight: 23, textAlign: 'center' },
+  hint: { textAlign: 'center' },
+});
