@@ -16,7 +16,7 @@ export function renderConsentPage(): string {
   <style>
     body { font: 16px/1.5 system-ui; max-width: 26rem; margin: 2rem auto; padding: 0 1.25rem; }
     h1 { font-size: 1.5rem; }
-    label { display: flex; align-items: center; gap: 0.75rem; min-height: 3rem; }
+    label { display: flex; align-items: center; gap: 0.75rem; padding: 0.75rem 0; }
     button { font: inherit; min-height: 3rem; margin: 1rem 0.5rem 0 0; padding: 0 1.5rem; }
   </style>
   <h1>Choose a test account</h1>
