@@ -106,7 +106,11 @@ export function createPersistedStore<State extends object>(
     },
     saveChange: (update) =>
       runExclusively(async () => {
-        await writeState({ ...store.getState(), ...update(store.getState()) });
+        const nextState = { ...store.getState(), ...update(store.getState()) };
+        if (!definition.isValidState(nextState)) {
+          throw new Error(`The change would leave ${fileName} with a state that cannot be loaded`);
+        }
+        await writeState(nextState);
         store.setState(update);
       }),
     flushWrites: () => runExclusively(() => undefined),

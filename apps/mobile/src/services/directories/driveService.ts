@@ -1,50 +1,32 @@
-import {
-  BACKUP_DIRECTORY_NAME,
-  DRIVE_ROOT_ALIAS,
-  MAX_DIRECTORY_DEPTH,
-  NotFoundError,
-  type DriveFile,
-} from '@pairfold/domain';
+import { BACKUP_DIRECTORY_NAME, DRIVE_ROOT_ALIAS, type DriveFile } from '@pairfold/domain';
 import { retryTransient } from '@pairfold/sync-engine';
 
 import type { DriveService } from '../appServices';
 import type { ServiceContext } from '../serviceContext';
+import { readDirectoryChain } from './directoryChain';
 import { isNameTaken, sortByName } from './directoryNames';
 
 export function createDriveService({ driveStore, i18n }: ServiceContext): DriveService {
-  function getMeta(fileId: string): Promise<DriveFile> {
-    return retryTransient(() => driveStore.getMeta(fileId));
+  function getRootDirectory(): Promise<DriveFile> {
+    return retryTransient(() => driveStore.getMeta(DRIVE_ROOT_ALIAS));
   }
 
   function listChildren(directoryId: string): Promise<DriveFile[]> {
     return driveStore.list(directoryId, { runRequest: retryTransient });
   }
 
-  /** Resolves with null when the directory is trashed, deleted or in another account. */
-  async function findDirectory(directoryId: string): Promise<DriveFile | null> {
-    try {
-      const directory = await getMeta(directoryId);
-      return directory.trashed ? null : directory;
-    } catch (error) {
-      if (error instanceof NotFoundError) {
-        return null;
-      }
-      throw error;
-    }
-  }
-
   async function omitBackupDirectory(directories: DriveFile[]): Promise<DriveFile[]> {
     if (!directories.some(({ name }) => name === BACKUP_DIRECTORY_NAME)) {
       return directories;
     }
-    const root = await getMeta(DRIVE_ROOT_ALIAS);
+    const root = await getRootDirectory();
     return directories.filter(
       ({ name, parentId }) => name !== BACKUP_DIRECTORY_NAME || parentId !== root.id,
     );
   }
 
   return {
-    getRootDirectory: () => getMeta(DRIVE_ROOT_ALIAS),
+    getRootDirectory,
 
     async listDirectory(directoryId) {
       const children = await listChildren(directoryId);
@@ -64,21 +46,7 @@ export function createDriveService({ driveStore, i18n }: ServiceContext): DriveS
       return retryTransient(() => driveStore.createFolder(parentId, name, { generatedId }));
     },
 
-    async getDirectoryChain(directoryId) {
-      const root = await getMeta(DRIVE_ROOT_ALIAS);
-      const descendants: DriveFile[] = [];
-      let currentId = directoryId;
-      while (currentId !== root.id) {
-        const directory = await findDirectory(currentId);
-        if (!directory?.parentId || descendants.length > MAX_DIRECTORY_DEPTH) {
-          return [root];
-        }
-        descendants.unshift(directory);
-        currentId = directory.parentId;
-      }
-      return [root, ...descendants];
-    },
-
+    getDirectoryChain: (directoryId) => readDirectoryChain(driveStore, directoryId),
     getQuota: () => retryTransient(() => driveStore.getQuota()),
   };
 }

@@ -2,7 +2,6 @@ import { DEFAULT_FILTERS, isSyncTypeAllowed, type FolderPair } from '@pairfold/d
 import { v4 as createUuid } from 'uuid';
 
 import type { LocationCheck, PairDraft, PairLocations, PairService } from '../appServices';
-import { createRestoredRoot } from '../backup/restoredRoots';
 import type { ConflictPrompter } from '../decisions/conflictPrompter';
 import { resolveLocalSelection } from '../directories/localSelection';
 import type { AlertService } from '../notifications/alertService';
@@ -11,7 +10,7 @@ import type { ServiceContext } from '../serviceContext';
 import type { PairCleanup } from './pairCleanup';
 import { getLocationKey, hasLocalOverlap, hasRemoteOverlap } from './pairOverlap';
 import { getCurrentError, getPair } from './pairRecords';
-import { createSyncTarget } from './syncTarget';
+import { prepareSyncTarget } from './syncTarget';
 
 type PairChanges = Parameters<PairService['updatePair']>[1];
 
@@ -127,8 +126,8 @@ export function createPairService(
       if (getCurrentError(stores, pair) === 'account_mismatch') {
         return { errorCode: 'account_mismatch' };
       }
-      await createRestoredRoot(context, pair);
-      return (await getEngine()).previewSync(createSyncTarget(stores, pair, signal));
+      const engine = await getEngine();
+      return engine.previewSync(await prepareSyncTarget(context, pairId, signal));
     },
     readLog: async (pairId, options) => (await getEngine()).readLog(pairId, options),
   };

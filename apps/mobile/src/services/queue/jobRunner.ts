@@ -1,13 +1,12 @@
 import type { SyncErrorCode, SyncRun } from '@pairfold/domain';
 
-import { createRestoredRoot } from '../backup/restoredRoots';
 import type { ConflictPrompter } from '../decisions/conflictPrompter';
 import type { ReportPublisher } from '../decisions/reportPublisher';
 import type { SyncPermissions } from '../device/syncPermissions';
 import type { AlertService } from '../notifications/alertService';
 import type { ForegroundService } from '../notifications/foregroundService';
-import { getPair, patchPair } from '../pairs/pairRecords';
-import { createSyncTarget } from '../pairs/syncTarget';
+import { patchPair } from '../pairs/pairRecords';
+import { prepareSyncTarget } from '../pairs/syncTarget';
 import type { ServiceContext } from '../serviceContext';
 import { INITIAL_PROGRESS, type ProgressTracker } from './progressTracker';
 import { findUnmetCondition } from './runConditions';
@@ -49,12 +48,11 @@ export function createJobRunner(
 
   async function runEngine(job: SyncJob, { id: runId, trigger }: SyncRun): Promise<SyncRun> {
     const { pairId } = job;
-    const pair = getPair(stores, pairId);
     const engine = await getEngine();
-    await createRestoredRoot(context, pair);
+    const target = await prepareSyncTarget(context, pairId, job.abortController.signal);
     let hasUnpromptedReport = false;
     return engine.runSync({
-      ...createSyncTarget(stores, pair, job.abortController.signal),
+      ...target,
       runId,
       trigger,
       decisions: job.options.decisions,

@@ -6,7 +6,7 @@ import type { AppStores } from '../../stores/appStores';
 /** Five pairs at the shortest interval add 14,400 runs a month, and each save writes them all. */
 export const MAX_UNCHANGED_RUN_COUNT = 1000;
 
-function hasChanges(run: SyncRun): boolean {
+export function hasChanges(run: SyncRun): boolean {
   return run.uploaded + run.downloaded + run.deleted + run.moved + run.changedDirectories > 0;
 }
 
