@@ -1,9 +1,14 @@
-/**
- * @format
- */
+import './src/polyfills';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { createDeviceDependencies } from './src/adapters/deviceDependencies';
+import { createReleaseBackend } from './src/adapters/releaseBackend';
+import { findMissingKeys } from './src/config/missingConfig';
+import { publicConfig } from './src/config/publicConfig';
+import { registerApp, registerMissingConfigScreen } from './src/registerApp';
 
-AppRegistry.registerComponent(appName, () => App);
+const missingKeys = findMissingKeys(publicConfig);
+if (missingKeys.length > 0) {
+  registerMissingConfigScreen(missingKeys);
+} else {
+  registerApp(createDeviceDependencies(createReleaseBackend(publicConfig)));
+}

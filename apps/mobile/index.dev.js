@@ -1,0 +1,1 @@
+import '@pairfold/dev/device/main';
