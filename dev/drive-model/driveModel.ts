@@ -89,9 +89,7 @@ export class DriveModel {
   }
 
   findChild(parentId: string, name: string): DriveFile | undefined {
-    const child = this.table
-      .listChildren(parentId)
-      .find(({ file }) => file.name === name && !file.trashed);
+    const child = this.table.listChildrenByName(parentId, name).find(({ file }) => !file.trashed);
     return child && { ...child.file };
   }
 

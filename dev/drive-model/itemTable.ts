@@ -1,10 +1,35 @@
 import type { DriveItem } from './driveItem';
 
-/** Drive items, indexed by ID and by parent. */
+/** Groups items by a key, in the order in which they joined their group. */
+class ItemIndex {
+  private readonly groups = new Map<string, Map<string, DriveItem>>();
+
+  constructor(private readonly getKey: (item: DriveItem) => string) {}
+
+  listItems(key: string): DriveItem[] {
+    return [...(this.groups.get(key)?.values() ?? [])];
+  }
+
+  putItem(item: DriveItem, previous?: DriveItem): void {
+    const key = this.getKey(item);
+    if (previous && this.getKey(previous) !== key) {
+      this.deleteItem(previous);
+    }
+    const group = this.groups.get(key) ?? new Map<string, DriveItem>();
+    this.groups.set(key, group.set(item.file.id, item));
+  }
+
+  deleteItem(item: DriveItem): void {
+    this.groups.get(this.getKey(item))?.delete(item.file.id);
+  }
+}
+
+/** Drive items, indexed by ID, by parent, and by name within a parent. */
 export class ItemTable {
   usedBytes = 0;
   private readonly itemsById = new Map<string, DriveItem>();
-  private readonly itemsByParentId = new Map<string | null, Map<string, DriveItem>>();
+  private readonly parentIndex = new ItemIndex(({ file }) => file.parentId ?? '');
+  private readonly nameIndex = new ItemIndex(({ file }) => `${file.parentId}/${file.name}`);
 
   constructor(items: DriveItem[]) {
     items.forEach((item) => this.putItem(item));
@@ -19,24 +44,25 @@ export class ItemTable {
   }
 
   listChildren(parentId: string): DriveItem[] {
-    return [...(this.itemsByParentId.get(parentId)?.values() ?? [])];
+    return this.parentIndex.listItems(parentId);
+  }
+
+  listChildrenByName(parentId: string, name: string): DriveItem[] {
+    return this.nameIndex.listItems(`${parentId}/${name}`);
   }
 
   putItem(item: DriveItem): void {
-    const { id, parentId } = item.file;
-    const previous = this.itemsById.get(id);
-    if (previous && previous.file.parentId !== parentId) {
-      this.itemsByParentId.get(previous.file.parentId)?.delete(id);
-    }
-    const siblings = this.itemsByParentId.get(parentId) ?? new Map<string, DriveItem>();
-    this.itemsByParentId.set(parentId, siblings.set(id, item));
-    this.itemsById.set(id, item);
+    const previous = this.itemsById.get(item.file.id);
+    this.itemsById.set(item.file.id, item);
+    this.parentIndex.putItem(item, previous);
+    this.nameIndex.putItem(item, previous);
     this.usedBytes += item.content.size - (previous?.content.size ?? 0);
   }
 
-  deleteItem({ file, content }: DriveItem): void {
-    this.itemsById.delete(file.id);
-    this.itemsByParentId.get(file.parentId)?.delete(file.id);
-    this.usedBytes -= content.size;
+  deleteItem(item: DriveItem): void {
+    this.itemsById.delete(item.file.id);
+    this.parentIndex.deleteItem(item);
+    this.nameIndex.deleteItem(item);
+    this.usedBytes -= item.content.size;
   }
 }
