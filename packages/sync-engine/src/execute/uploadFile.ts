@@ -1,0 +1,217 @@
+import {
+  FileSystemError,
+  ForbiddenError,
+  QuotaExceededError,
+  type DriveFile,
+} from '@pairfold/domain';
+
+import type { UploadOperation } from '../plan/syncPlan';
+import type { Attempt } from '../scheduling/retryTransient';
+import { isLargeTransfer } from '../scheduling/transferLimiter';
+import type { UploadIntent } from '../state/intentJournal';
+import { ChecksumMismatchError, PreconditionError } from '../syncErrors';
+import {
+  checkTransferAllowed,
+  commitRow,
+  getRemoteParentId,
+  type ExecutionContext,
+} from './executionContext';
+import { saveRemoteVersion } from './fetchContent';
+import {
+  assertRemoteState,
+  checkLocalContent,
+  checkLocalStat,
+  hashLocalFile,
+  rejectLocalContent,
+} from './preconditions';
+
+export async function uploadFile(
+  context: ExecutionContext,
+  operation: UploadOperation,
+): Promise<void> {
+  const { path, savesReplacedFile } = operation;
+  const parentId = getRemoteParentId(context, path);
+  const remote = operation.remote && { ...operation.remote, parentId };
+  await checkTransferAllowed(context);
+  if (!remote) {
+    await context.rootMembership.checkInsideRoot(parentId);
+  }
+
+  const intent = await prepareIntent(context, operation, parentId);
+  if (remote && savesReplacedFile && intent.uploadUri === null) {
+    await saveRemoteVersion(context, path, remote);
+  }
+  await new Upload(context, operation, parentId, intent).runUpload();
+}
+
+/** Continues the intent of an interrupted upload when neither side has changed since. */
+async function prepareIntent(
+  context: ExecutionContext,
+  { path, local, remote, remoteName }: UploadOperation,
+  parentId: string,
+): Promise<UploadIntent> {
+  const name = remote?.name ?? remoteName;
+  const fileId =
+    remote?.id ?? (await context.fileIds.getIdForCreate({ path, parentId, name }, 'file'));
+  const replacedMd5 = remote?.md5 ?? null;
+  const previous = context.state.intents.getIntent(path);
+  const isResumed =
+    previous?.type === 'upload' &&
+    previous.uploadUri !== null &&
+    previous.fileId === fileId &&
+    previous.replacedMd5 === replacedMd5 &&
+    previous.row.size === local.size &&
+    previous.row.localModifiedAt === local.modifiedAt;
+
+  return {
+    type: 'upload',
+    path,
+    fileId,
+    replacedMd5,
+    uploadUri: isResumed ? previous.uploadUri : null,
+    row: {
+      path,
+      type: 'file',
+      size: local.size,
+      md5: isResumed ? previous.row.md5 : null,
+      localModifiedAt: local.modifiedAt,
+      remoteFileId: fileId,
+      remoteParentId: parentId,
+      remoteName: name,
+      remoteModifiedAt: local.modifiedAt,
+      syncedAt: local.hashedAt ?? Date.now(),
+    },
+  };
+}
+
+/** One upload, over all of its attempts. */
+class Upload {
+  private readonly hashing: Promise<string>;
+  private isHashed = false;
+  private maxAcceptedBytes = 0;
+
+  constructor(
+    private readonly context: ExecutionContext,
+    private readonly operation: UploadOperation,
+    private readonly parentId: string,
+    private intent: UploadIntent,
+  ) {
+    const { path, local } = operation;
+    this.hashing =
+      local.md5 !== null && local.hashedAt !== null
+        ? Promise.resolve(local.md5)
+        : hashLocalFile(context, path, local);
+    const markHashed = (): void => {
+      this.isHashed = true;
+    };
+    this.hashing.then(markHashed, markHashed);
+  }
+
+  async runUpload(): Promise<void> {
+    const { context } = this;
+    const { path, local } = this.operation;
+    let file: DriveFile;
+    try {
+      file = await context.runRequest((attempt) => this.sendFile(attempt));
+    } catch (error) {
+      const wasRefused = error instanceof ForbiddenError || error instanceof QuotaExceededError;
+      if (wasRefused && this.intent.uploadUri === null) {
+        await context.state.intents.closeIntent(path);
+      } else if (error instanceof FileSystemError) {
+        await checkLocalStat(context, path, local);
+      }
+      throw error;
+    }
+    context.state.remoteTree.putFile(file);
+
+    const md5 = await this.hashing;
+    const row = { ...this.intent.row, md5: file.md5, remoteModifiedAt: file.modifiedTime };
+    if (file.md5 === md5) {
+      return commitRow(context, row);
+    }
+    // The wrong content is our own write. With it as the base, the next plan replaces it.
+    await commitRow(context, { ...row, size: file.size, localModifiedAt: null });
+    await checkLocalContent(context, path, { ...local, md5 });
+    throw new ChecksumMismatchError(`MD5 of uploaded ${path} is ${file.md5}, expected ${md5}`);
+  }
+
+  private async sendFile({ isRetry, signal, resetFailureCount }: Attempt): Promise<DriveFile> {
+    const { context, operation, parentId } = this;
+    const { path, local, remote } = operation;
+    const { fileId, row } = this.intent;
+    if (isRetry) {
+      await checkTransferAllowed(context);
+    }
+    if (!isLargeTransfer(local.size)) {
+      await this.journalMd5();
+    }
+    await checkLocalStat(context, path, local);
+
+    const current = remote || isRetry ? await context.fetchRemoteFile(fileId, signal) : null;
+    if (isRetry && current && current.md5 === this.intent.row.md5) {
+      // An earlier attempt took effect, and its response was lost.
+      return current;
+    }
+    this.assertRemoteUnchanged(current);
+
+    const reportOffset = (offset: number): void => context.progress.reportOffset(operation, offset);
+    const localPath = context.getAbsolutePath(path);
+    return context.driveStore.upload(parentId, row.remoteName, localPath, reportOffset, {
+      ...(remote ? { existingFileId: fileId } : { generatedId: fileId }),
+      size: local.size,
+      modifiedTime: local.modifiedAt,
+      signal,
+      uploadUri: this.intent.uploadUri ?? undefined,
+      onUploadUri: (uploadUri) => this.journalIntent({ ...this.intent, uploadUri }),
+      onBeforeChunk: (acceptedBytes, isLastChunk) => {
+        if (acceptedBytes > this.maxAcceptedBytes) {
+          this.maxAcceptedBytes = acceptedBytes;
+          resetFailureCount();
+        }
+        reportOffset(acceptedBytes);
+        return this.checkBeforeChunk(isLastChunk, signal);
+      },
+    });
+  }
+
+  /** Only the last chunk takes effect, so only that one waits for the hash and checks the drive. */
+  private async checkBeforeChunk(isLastChunk: boolean, signal?: AbortSignal): Promise<void> {
+    const { context } = this;
+    const { path, local, remote } = this.operation;
+    if (isLastChunk || this.isHashed) {
+      await this.journalMd5();
+    }
+    await checkTransferAllowed(context);
+    await checkLocalStat(context, path, local);
+    if (isLastChunk && remote) {
+      this.assertRemoteUnchanged(await context.fetchRemoteFile(remote.id, signal));
+    }
+  }
+
+  private assertRemoteUnchanged(current: DriveFile | null): void {
+    const { remote } = this.operation;
+    if (remote) {
+      assertRemoteState(current, { ...remote, parentId: this.parentId });
+    } else if (current) {
+      throw new PreconditionError(`Drive file ${current.id} exists, with MD5 ${current.md5}`);
+    }
+  }
+
+  private async journalMd5(): Promise<void> {
+    const { path, local } = this.operation;
+    const { row } = this.intent;
+    const md5 = await this.hashing;
+    if ([row.md5, local.md5].some((expectedMd5) => expectedMd5 !== null && expectedMd5 !== md5)) {
+      await this.context.state.intents.closeIntent(path);
+      rejectLocalContent(this.context, path);
+    }
+    if (row.md5 === null) {
+      await this.journalIntent({ ...this.intent, row: { ...row, md5 } });
+    }
+  }
+
+  private journalIntent(intent: UploadIntent): Promise<void> {
+    this.intent = intent;
+    return this.context.state.intents.openIntent(intent);
+  }
+}

@@ -1,0 +1,32 @@
+import { getPathKey, listAncestorPaths } from '../names/pathKey';
+import type { Operation } from './syncPlan';
+
+/** The paths of operations that did not run, on which other operations may depend. */
+export class BlockedPaths {
+  private readonly blockedKeys = new Set<string>();
+  private readonly ancestorKeys = new Set<string>();
+
+  addOperation(operation: Operation): void {
+    for (const key of listKeys(operation)) {
+      this.blockedKeys.add(key);
+      listAncestorPaths(key).forEach((ancestorKey) => this.ancestorKeys.add(ancestorKey));
+    }
+  }
+
+  /** True for an operation at or below a blocked path, and for a deletion above one. */
+  isBlocked(operation: Operation): boolean {
+    return (
+      this.blockedKeys.size > 0 &&
+      listKeys(operation).some(
+        (key) =>
+          [key, ...listAncestorPaths(key)].some((candidate) => this.blockedKeys.has(candidate)) ||
+          (operation.type === 'delete' && this.ancestorKeys.has(key)),
+      )
+    );
+  }
+}
+
+function listKeys(operation: Operation): string[] {
+  const paths = 'sourcePath' in operation ? [operation.sourcePath] : [];
+  return [...paths, operation.path].map(getPathKey);
+}

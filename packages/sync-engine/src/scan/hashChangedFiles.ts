@@ -1,0 +1,86 @@
+import { isTwoWay } from '@pairfold/domain';
+
+import { mergeTrees, type SyncTrees } from '../plan/mergeTrees';
+import { walkSyncableNodes } from '../plan/pathNode';
+import type { RunContext } from '../runContext';
+import { forEachInSlices, runInSlices, visitEach, type Sliced } from '../scheduling/timeSlices';
+import { forEachConcurrently } from '../scheduling/workerPool';
+import type { IndexRow } from '../state/fileIndex';
+import { ignoreFileSystemError } from '../syncErrors';
+import type { LocalItem } from './localTree';
+
+const CONCURRENCY = 4;
+/** The coarsest mtime resolution, that of FAT. */
+const MTIME_RESOLUTION_MS = 2000;
+
+/** Sets `md5` on every local file whose plan depends on it, from its row where that is safe. */
+export async function hashChangedFiles(context: RunContext, trees: SyncTrees): Promise<void> {
+  let unknownCount = 0;
+  await forEachInSlices(trees.localItems, ([key, item]) => {
+    if (item.type === 'file' && item.status === 'syncable') {
+      const row = trees.fileIndex.rows.get(key);
+      item.md5 = row && isProvenUnchanged(item, row) ? row.md5 : null;
+      unknownCount += item.md5 === null ? 1 : 0;
+    }
+  });
+  if (unknownCount > 0) {
+    const files = await runInSlices(selectFilesToHash(trees, isTwoWay(context.pair.syncType)));
+    await forEachConcurrently(files, CONCURRENCY, (item) => hashFile(context, item));
+  }
+}
+
+/** A file that was indexed right after a write can have been written again with the same mtime. */
+function isProvenUnchanged({ size, modifiedAt }: LocalItem, row: IndexRow): boolean {
+  return (
+    size === row.size &&
+    modifiedAt === row.localModifiedAt &&
+    Math.abs(row.syncedAt - modifiedAt) > MTIME_RESOLUTION_MS
+  );
+}
+
+/** Leaves out the files that are uploaded whatever their MD5: those are hashed beside the upload. */
+function* selectFilesToHash(trees: SyncTrees, detectsMoves: boolean): Sliced<LocalItem[]> {
+  const selectedFiles: LocalItem[] = [];
+  const newFiles: LocalItem[] = [];
+  const vacatedSizes = new Set<number>();
+  let isDirectoryVacated = false;
+
+  yield* visitEach(walkSyncableNodes(yield* mergeTrees(trees)), ({ local, remote, row }) => {
+    if (row?.type === 'directory') {
+      isDirectoryVacated ||= !local || !remote;
+    } else if (row && !local) {
+      vacatedSizes.add(row.size);
+    }
+    if (local?.type !== 'file' || local.md5 !== null) {
+      return;
+    }
+    if (!row && !remote) {
+      newFiles.push(local);
+    } else if (!row || local.size === row.size || remote?.md5 !== row.md5) {
+      selectedFiles.push(local);
+    }
+  });
+
+  yield* visitEach(detectsMoves ? newFiles : [], (file) => {
+    if (isDirectoryVacated || vacatedSizes.has(file.size)) {
+      selectedFiles.push(file);
+    }
+  });
+  return selectedFiles;
+}
+
+async function hashFile(context: RunContext, item: LocalItem): Promise<void> {
+  context.cancellation.assertActive();
+  item.hashedAt = Date.now();
+  item.md5 = await context.fileSystem
+    .computeMd5(context.getAbsolutePath(item.path))
+    .catch(ignoreFileSystemError);
+
+  const { fileIndex } = context.state;
+  const row = fileIndex.getRow(item.path);
+  if (item.md5 === null) {
+    item.status = 'unreadable';
+  } else if (row?.md5 === item.md5) {
+    fileIndex.putRow({ ...row, localModifiedAt: item.modifiedAt, syncedAt: item.hashedAt });
+  }
+}

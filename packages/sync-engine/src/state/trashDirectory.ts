@@ -1,0 +1,155 @@
+import {
+  getBaseName,
+  getParentPath,
+  joinPath,
+  MS_PER_DAY,
+  RETENTION_DAYS,
+  type FileSystem,
+  type TrashEntry,
+} from '@pairfold/domain';
+
+import { findFreeName } from '../names/localName';
+import { getNameKey } from '../names/pathKey';
+import { forEachConcurrently } from '../scheduling/workerPool';
+import type { LocalTrash } from '../syncEngine';
+import { ignoreFileSystemError } from '../syncErrors';
+import { deleteRecursively, listEntries, parseVersioned, serializeVersioned } from './stateFiles';
+
+const CONCURRENCY = 8;
+/** Both names are always excluded from syncing, so no trashed file can have either. */
+const METADATA_NAME = '.pairfold';
+const PARTIAL_COPY_NAME = '.pairfold-copy.tmp';
+
+export type TrashDetails = Omit<TrashEntry, 'id' | 'trashedAt'>;
+
+/** Each entry is a directory named by its ID, holding the file and its metadata. */
+export class TrashDirectory implements LocalTrash {
+  constructor(
+    private readonly fileSystem: FileSystem,
+    private readonly directory: string,
+  ) {}
+
+  /** Moves the file at `sourcePath` into a new entry, immediately after `checkSource` resolves. */
+  moveToTrash(
+    sourcePath: string,
+    details: TrashDetails,
+    checkSource?: () => Promise<void>,
+  ): Promise<void> {
+    return this.addEntry(details, async (contentPath) => {
+      await checkSource?.();
+      await this.fileSystem.movePath(sourcePath, contentPath);
+    });
+  }
+
+  /** Adds a copy, and leaves the file at `details.originalPath`. */
+  copyToTrash(details: TrashDetails): Promise<void> {
+    return this.addEntry(details, async (contentPath) => {
+      const partialPath = joinPath(getParentPath(contentPath), PARTIAL_COPY_NAME);
+      await this.fileSystem.copyFile(details.originalPath, partialPath);
+      await this.fileSystem.movePath(partialPath, contentPath);
+    });
+  }
+
+  listEntries = async (): Promise<TrashEntry[]> => {
+    const entries: TrashEntry[] = [];
+    await forEachConcurrently(await this.listEntryIds(), CONCURRENCY, async (id) => {
+      const entry = await this.readEntry(id);
+      if (entry && (await this.fileSystem.getStat(this.getContentPath(entry)))) {
+        entries.push(entry);
+      }
+    });
+    return entries.sort((first, second) => getEntryTime(second.id) - getEntryTime(first.id));
+  };
+
+  restoreEntry = async (entry: TrashEntry): Promise<string> => {
+    const directory = await this.prepareDirectory(getParentPath(entry.originalPath));
+    const restoredPath = await this.findFreePath(directory, getBaseName(entry.originalPath));
+    await this.fileSystem.movePath(this.getContentPath(entry), restoredPath);
+    await this.fileSystem.notifyMediaScanner(restoredPath);
+    await this.deleteEntries([entry.id]);
+    return restoredPath;
+  };
+
+  deleteAllEntries = async (): Promise<void> => this.deleteEntries(await this.listEntryIds());
+
+  pruneEntries = async (): Promise<void> => {
+    const cutoff = Date.now() - RETENTION_DAYS * MS_PER_DAY;
+    await this.deleteEntries((await this.listEntryIds()).filter((id) => getEntryTime(id) < cutoff));
+  };
+
+  /** The metadata is written first, so a kill cannot leave a file that is not listed. */
+  private async addEntry(
+    details: TrashDetails,
+    storeContent: (contentPath: string) => Promise<void>,
+  ): Promise<void> {
+    const id = `${Date.now()}-${Math.random().toString(36).slice(2)}`;
+    const contentPath = this.getContentPath({ id, ...details });
+    try {
+      await this.fileSystem.createDirectory(joinPath(this.directory, id));
+      await this.fileSystem.appendText(joinPath(this.directory, '.nomedia'), '');
+      await this.fileSystem.writeText(this.getMetadataPath(id), serializeVersioned(details));
+      await storeContent(contentPath);
+    } catch (error) {
+      if (!(await this.fileSystem.getStat(contentPath))) {
+        await this.deleteEntries([id]).catch(ignoreFileSystemError);
+      }
+      throw error;
+    }
+  }
+
+  private async readEntry(id: string): Promise<TrashEntry | null> {
+    const path = this.getMetadataPath(id);
+    const text = await this.fileSystem.readText(path).catch(ignoreFileSystemError);
+    const details = parseVersioned<TrashDetails>(text ?? '');
+    if (typeof details?.originalPath !== 'string') {
+      return null;
+    }
+    const { pairId, originalPath, reason, size } = details;
+    const trashedAt = new Date(getEntryTime(id)).toISOString();
+    return { id, pairId, originalPath, reason, size, trashedAt };
+  }
+
+  /** Creates `directory`. Where a file occupies part of it, returns the directory of that file. */
+  private async prepareDirectory(directory: string): Promise<string> {
+    for (let path = directory; path !== getParentPath(path); path = getParentPath(path)) {
+      if ((await this.fileSystem.getStat(path))?.type === 'file') {
+        return getParentPath(path);
+      }
+    }
+    await this.fileSystem.createDirectory(directory);
+    return directory;
+  }
+
+  private async findFreePath(directory: string, name: string): Promise<string> {
+    const siblings = await this.fileSystem.readDirectory(directory);
+    const takenKeys = new Set(siblings.map((sibling) => getNameKey(sibling.name)));
+    const isTaken = (candidate: string): boolean => takenKeys.has(getNameKey(candidate));
+    const item = { name, type: 'file' };
+    return joinPath(directory, isTaken(name) ? findFreeName(item, 'restored', isTaken) : name);
+  }
+
+  private async listEntryIds(): Promise<string[]> {
+    return (await listEntries(this.fileSystem, this.directory))
+      .filter(({ name, type }) => type === 'directory' && /^\d+-/.test(name))
+      .map(({ name }) => name);
+  }
+
+  private deleteEntries(ids: string[]): Promise<void> {
+    return forEachConcurrently(ids, CONCURRENCY, (id) =>
+      deleteRecursively(this.fileSystem, joinPath(this.directory, id)),
+    );
+  }
+
+  private getMetadataPath(id: string): string {
+    return joinPath(this.directory, `${id}/${METADATA_NAME}`);
+  }
+
+  private getContentPath({ id, originalPath }: Pick<TrashEntry, 'id' | 'originalPath'>): string {
+    return joinPath(this.directory, `${id}/${getBaseName(originalPath)}`);
+  }
+}
+
+/** An ID starts with the time of trashing, so an entry with damaged metadata is still pruned. */
+function getEntryTime(id: string): number {
+  return parseInt(id, 10);
+}
