@@ -7,7 +7,7 @@ import { ButtonRow } from './ButtonRow';
 import { Dialog } from './Dialog';
 import type { ModalProps } from './ModalFrame';
 
-interface ConfirmDialogProps extends Omit<ModalProps, 'footer'> {
+export interface ConfirmDialogProps extends Omit<ModalProps, 'footer'> {
   message: string;
   confirmLabel: string;
   onConfirm: () => void;

@@ -16,7 +16,7 @@ export interface ListSection<Item> {
 }
 
 interface GroupedListProps<Item> {
-  /** Memoise this: a new array flattens every row again. */
+  /** A section without items is omitted. Memoise a long list: a new array is flattened again. */
   sections: readonly ListSection<Item>[];
   /** Unique within the item's section. */
   getItemKey: (item: Item) => string;
@@ -30,7 +30,8 @@ type ListCell<Item> =
   | { type: 'item'; section: ListSection<Item>; item: Item; itemIndex: number };
 
 function flattenSections<Item>(sections: readonly ListSection<Item>[]): ListCell<Item>[] {
-  return sections.flatMap((section): ListCell<Item>[] => [
+  const nonEmptySections = sections.filter(({ items }) => items.length > 0);
+  return nonEmptySections.flatMap((section): ListCell<Item>[] => [
     { type: 'title', section },
     ...section.items.map((item, itemIndex) => ({
       type: 'item' as const,

@@ -1,7 +1,7 @@
 import { spacing, type ThemeColors, type Tone } from '@pairfold/theme';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
@@ -11,7 +11,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ListRowProps extends Pick<
   TouchableProps,
-  'role' | 'aria-label' | 'aria-checked' | 'disabled' | 'style'
+  'role' | 'aria-label' | 'aria-checked' | 'aria-expanded' | 'disabled' | 'style'
 > {
   title: string;
   /** Keeps `title` on one line, shortened in the middle. */
@@ -24,9 +24,16 @@ export interface ListRowProps extends Pick<
   /** Short secondary text at the end of the row. */
   value?: string;
   trailing?: ReactNode;
+  /** Shown below the subtitle. */
+  footer?: ReactNode;
   hasChevron?: boolean;
+  /** Replaces the chevron with a spinner, and ignores presses. */
+  isBusy?: boolean;
   onPress?: () => void;
 }
+
+/** From this font scale, `value` moves below the title so that neither breaks inside a word. */
+const STACKED_FONT_SCALE = 1.5;
 
 export function ListRow({
   title,
@@ -38,12 +45,15 @@ export function ListRow({
   tone,
   value,
   trailing,
+  footer,
   hasChevron = false,
+  isBusy = false,
   onPress,
   style,
   ...touchableProps
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
+  const isValueStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} size="small" />}
@@ -56,21 +66,38 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {value !== undefined && isValueStacked && (
+          <AppText variant="caption" color="textSecondary">
+            {value}
+          </AppText>
+        )}
+        {footer}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isValueStacked && (
         <AppText variant="caption" color="textSecondary" style={styles.value}>
           {value}
         </AppText>
       )}
       {trailing}
-      {hasChevron && <ChevronRight size={20} color={colors.textSecondary} />}
+      {isBusy && <ActivityIndicator size={20} color={colors.primary} />}
+      {hasChevron && !isBusy && <ChevronRight size={20} color={colors.textSecondary} />}
     </>
   );
   if (!onPress) {
-    return <View style={[styles.row, style]}>{content}</View>;
+    // TalkBack reads the row as one item, unless the row may contain a control.
+    return (
+      <View accessible={!trailing && !footer} style={[styles.row, style]}>
+        {content}
+      </View>
+    );
   }
   return (
-    <Touchable {...touchableProps} onPress={() => onPress()} style={[styles.row, style]}>
+    <Touchable
+      {...touchableProps}
+      aria-busy={isBusy}
+      onPress={isBusy ? undefined : () => onPress()}
+      style={[styles.row, style]}
+    >
       {content}
     </Touchable>
   );

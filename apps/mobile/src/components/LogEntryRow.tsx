@@ -16,6 +16,12 @@ import { joinDetails } from '../i18n/joinDetails';
 import { ListRow } from './ListRow';
 import { SYNC_ERROR_ICONS, type Appearance } from './syncAppearances';
 
+interface LogEntryRowProps {
+  entry: LogEntry;
+  /** Shows the time of an older entry too, because a section title names its day. */
+  isDayImplied?: boolean;
+}
+
 const ACTION_APPEARANCES: Record<LogAction, Appearance> = {
   upload: { icon: ArrowUp, tone: 'primary' },
   download: { icon: ArrowDown, tone: 'success' },
@@ -31,7 +37,7 @@ function isSyncErrorCode(message: LogMessage): message is SyncErrorCode {
   return message in SYNC_ERROR_ICONS;
 }
 
-export function LogEntryRow({ entry }: { entry: LogEntry }): ReactElement {
+export function LogEntryRow({ entry, isDayImplied = false }: LogEntryRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay, formatSize, formatTime } = useFormatters();
   const { action, at, message, relativePath, size } = entry;
@@ -40,7 +46,7 @@ export function LogEntryRow({ entry }: { entry: LogEntry }): ReactElement {
     : t(`log.message.${message}`);
   const rowProps = {
     ...ACTION_APPEARANCES[action],
-    value: isToday(at) ? formatTime(at) : formatDay(at),
+    value: isDayImplied || isToday(at) ? formatTime(at) : formatDay(at),
   };
 
   if (relativePath === '') {

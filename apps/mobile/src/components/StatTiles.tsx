@@ -6,7 +6,8 @@ import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 
 interface StatTilesProps {
-  stats: { label: string; value: string }[];
+  /** `legendColor` adds a swatch, which makes the tile the legend of a chart series. */
+  stats: { label: string; value: string; legendColor?: string }[];
 }
 
 /** A row of three figures, which wrap when they do not fit. */
@@ -14,16 +15,21 @@ export function StatTiles({ stats }: StatTilesProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={styles.row}>
-      {stats.map(({ label, value }) => (
+      {stats.map(({ label, value, legendColor }) => (
         <View
           key={label}
           accessible
           aria-label={`${label}: ${value}`}
           style={[styles.tile, { backgroundColor: colors.surfaceInset }]}
         >
-          <AppText variant="caption" color="textSecondary">
-            {label}
-          </AppText>
+          <View style={styles.labelRow}>
+            {legendColor !== undefined && (
+              <View style={[styles.swatch, { backgroundColor: legendColor }]} />
+            )}
+            <AppText variant="caption" color="textSecondary" style={styles.label}>
+              {label}
+            </AppText>
+          </View>
           <AppText variant="rowTitle">{value}</AppText>
         </View>
       ))}
@@ -42,4 +48,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderRadius: radius.iconTile,
   },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  label: { flexShrink: 1 },
+  swatch: { width: 8, height: 8, borderRadius: 2 },
 });

@@ -21,6 +21,8 @@ export interface Formatters {
   formatTime: (timestamp: Timestamp) => string;
   /** "2 Jan", with the year unless it is the current one. */
   formatDate: (timestamp: Timestamp) => string;
+  /** "M" for a Monday */
+  formatWeekday: (timestamp: Timestamp) => string;
   /** "Today", "Yesterday" or the date. */
   formatDay: (timestamp: Timestamp) => string;
   /** "Today, 14:28" */
@@ -45,6 +47,7 @@ export function createFormatters(
     minute: '2-digit',
     hourCycle: uses24HourClock ? 'h23' : 'h12',
   });
+  const weekdayFormat = new Intl.DateTimeFormat(locale, { weekday: 'narrow' });
   const dayOfYearFormat = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short' });
   const fullDateFormat = new Intl.DateTimeFormat(locale, {
     day: 'numeric',
@@ -95,6 +98,7 @@ export function createFormatters(
     formatDuration,
     formatTime,
     formatDate,
+    formatWeekday: (timestamp) => weekdayFormat.format(new Date(timestamp)),
     formatDay,
     formatDayAndTime: (timestamp) =>
       t('common.time.dayAndTime', { day: formatDay(timestamp), time: formatTime(timestamp) }),
