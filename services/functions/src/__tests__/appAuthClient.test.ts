@@ -5,7 +5,7 @@ import { createFakeSecureStore } from '@pairfold/dev/fakes/fakeSecureStore';
 import { createEmulatorAuthClient } from '@pairfold/dev/firebase/emulatorAuthClient';
 import { TEST_ACCOUNT } from '@pairfold/dev/testAccounts';
 import { DriveScopeMissingError, TransientError, UnauthorizedError } from '@pairfold/domain';
-import { deleteApp, getApps } from 'firebase/app';
+import { deleteApp, getApps, setLogLevel } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import { afterEach, expect, test, vi } from 'vitest';
 
@@ -16,6 +16,9 @@ import {
   requestConsent,
   setUpBackend,
 } from './backendFixture';
+
+// The SDK logs every denied write.
+setLogLevel('silent');
 
 const backend = setUpBackend();
 
