@@ -54,15 +54,11 @@ export function registerStartupHandlers(
     ]);
     queue.publishStatuses();
     await queue.refreshNetworkStatus();
-    // Registering the periodic task would end a background task that is running.
-    if (appLifecycle.isInForeground() && !backgroundTask.isRunning()) {
-      await schedule.applySchedule();
-    }
     void pruneExpiredData(context);
   }
 
-  let isInitialized = false;
-  const initializeApp = createSharedTask(async () => {
+  let isLoaded = false;
+  const loadState = createSharedTask(async () => {
     await persisted.configuration.loadState();
     // The app works without these two, and a file that failed to load is not overwritten.
     await Promise.all([
@@ -71,11 +67,16 @@ export function registerStartupHandlers(
     ]);
     cancelUnfinishedRuns(stores);
     await refreshState();
-    isInitialized = true;
+    isLoaded = true;
   });
 
   function prepareState(): Promise<void> {
-    return isInitialized ? refreshState() : initializeApp();
+    return isLoaded ? refreshState() : loadState();
+  }
+
+  /** Only for a process with an activity. Registering would end a background task that is running. */
+  function applyScheduleWhenIdle(): void {
+    void backgroundTask.waitUntilIdle().then(() => schedule.applySchedule());
   }
 
   async function handleSignIn(): Promise<void> {
@@ -101,8 +102,8 @@ export function registerStartupHandlers(
   stores.account.subscribe(handleAccountChange);
   appLifecycle.addListener((isInForeground) => {
     if (isInForeground) {
-      void errorLog.runGuarded('prepareState', prepareState);
+      void errorLog.runGuarded('prepareState', () => prepareState().then(applyScheduleWhenIdle));
     }
   });
-  return initializeApp;
+  return createSharedTask(() => prepareState().then(applyScheduleWhenIdle));
 }

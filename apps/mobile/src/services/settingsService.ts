@@ -3,6 +3,7 @@ import type { Preferences } from '../stores/appStores';
 import type { SettingsService } from './appServices';
 import type { AutoSyncSchedule } from './autoSync/autoSyncSchedule';
 import type { SyncPermissions } from './device/syncPermissions';
+import { isAutomaticJob } from './queue/syncJob';
 import type { SyncQueue } from './queue/syncQueue';
 import type { ServiceContext } from './serviceContext';
 
@@ -29,7 +30,7 @@ export async function applySettings(
     // The first automatic run cannot show a permission dialog.
     void permissions.requestPermissions();
   } else {
-    void queue.abortJobs('stopped', ({ options }) => options.trigger === 'auto');
+    void queue.abortJobs('stopped', isAutomaticJob);
   }
   await Promise.all([queue.refreshNetworkStatus(), schedule.applySchedule()]);
 }

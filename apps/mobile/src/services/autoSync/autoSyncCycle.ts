@@ -4,21 +4,7 @@ import type { AutoSyncCycle } from '../../stores/backgroundStore';
 import { listSyncablePairs } from '../pairs/pairRecords';
 import type { SyncQueue } from '../queue/syncQueue';
 import type { ServiceContext } from '../serviceContext';
-import { getConstraints } from './autoSyncSchedule';
-
-const MS_PER_MINUTE = 60_000;
-/** Also the minimum for any single task: the scheduler drops one that starts within a second. */
-export const CONTINUATION_DELAY_MS = 10_000;
-
-/** Zero once the interval since the start of the previous cycle has passed. */
-function getRemainingIntervalMs({ stores, persisted }: ServiceContext): number {
-  const { intervalMinutes, lastAutoRunAt } = stores.configuration.getState().settings;
-  const { unfinishedCycle } = persisted.background.store.getState();
-  const previousStart = unfinishedCycle?.startedAt ?? lastAutoRunAt;
-  const elapsedMs = previousStart === null ? Infinity : Date.now() - Date.parse(previousStart);
-  // A negative elapsedMs means that the clock was set back, which must not suspend Auto Sync.
-  return elapsedMs < 0 ? 0 : Math.max(intervalMinutes * MS_PER_MINUTE - elapsedMs, 0);
-}
+import { getRemainingIntervalMs, scheduleNextTrigger } from './triggerTiming';
 
 /** Least recently started first, so that pairs which fill every window cannot starve the rest. */
 function sortByLatestRun({ stores }: ServiceContext, pairIds: string[]): string[] {
@@ -27,16 +13,6 @@ function sortByLatestRun({ stores }: ServiceContext, pairIds: string[]): string[
   return [...pairIds].sort(
     (first, second) => (runIndexes.get(first) ?? -1) - (runIndexes.get(second) ?? -1),
   );
-}
-
-async function scheduleTrigger(context: ServiceContext, delayMs: number): Promise<void> {
-  const { settings } = context.stores.configuration.getState();
-  if (settings.autoSync) {
-    await context.backgroundScheduler.scheduleSingleTask(
-      Math.max(delayMs, CONTINUATION_DELAY_MS),
-      getConstraints(settings),
-    );
-  }
 }
 
 function saveCycle(
@@ -71,7 +47,7 @@ async function runCycle(
     }),
   );
   if (remainingPairIds.length > 0) {
-    await scheduleTrigger(context, CONTINUATION_DELAY_MS);
+    await scheduleNextTrigger(context);
   }
 }
 
@@ -87,7 +63,7 @@ export async function runDueCycle(context: ServiceContext, queue: SyncQueue): Pr
     await runCycle(context, queue, unfinishedCycle);
   } else {
     // The periodic trigger can come early, and the next one can be almost two intervals away.
-    await scheduleTrigger(context, remainingIntervalMs);
+    await scheduleNextTrigger(context);
   }
   await persisted.flushWrites();
 }

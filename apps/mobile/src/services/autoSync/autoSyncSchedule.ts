@@ -1,9 +1,9 @@
-import { MS_PER_DAY, type Settings } from '@pairfold/domain';
+import { MS_PER_DAY } from '@pairfold/domain';
 import pLimit from 'p-limit';
 
-import type { BackgroundConstraints } from '../../ports/backgroundScheduler';
 import { listSyncablePairs } from '../pairs/pairRecords';
 import type { ServiceContext } from '../serviceContext';
+import { getConstraints, scheduleNextTrigger } from './triggerTiming';
 
 export interface AutoSyncSchedule {
   /**
@@ -14,16 +14,8 @@ export interface AutoSyncSchedule {
   isOverdue(): boolean;
 }
 
-export function getConstraints({ wifiOnly, chargingOnly }: Settings): BackgroundConstraints {
-  return { requiresUnmeteredNetwork: wifiOnly, requiresCharging: chargingOnly };
-}
-
-export function createAutoSyncSchedule({
-  stores,
-  persisted,
-  backgroundScheduler,
-  errorLog,
-}: ServiceContext): AutoSyncSchedule {
+export function createAutoSyncSchedule(context: ServiceContext): AutoSyncSchedule {
+  const { stores, persisted, backgroundScheduler, errorLog } = context;
   const backgroundStore = persisted.background.store;
   const runExclusively = pLimit(1);
   let appliedScheduleKey: string | null = null;
@@ -42,6 +34,8 @@ export function createAutoSyncSchedule({
         autoSyncEnabledAt: autoSyncEnabledAt ?? new Date().toISOString(),
       }));
       await backgroundScheduler.schedulePeriodicTask(settings.intervalMinutes, constraints);
+      // Registering restarts the period, so frequent launches could postpone every cycle.
+      await scheduleNextTrigger(context);
     } else {
       backgroundStore.setState({ autoSyncEnabledAt: null, unfinishedCycle: null });
       await backgroundScheduler.cancelTasks();

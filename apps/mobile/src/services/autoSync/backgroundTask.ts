@@ -1,15 +1,17 @@
 import type { ForegroundService } from '../notifications/foregroundService';
+import { isAutomaticJob } from '../queue/syncJob';
 import type { SyncQueue } from '../queue/syncQueue';
 import { holdWakeLock } from '../queue/wakeLock';
 import type { ServiceContext } from '../serviceContext';
 import { runDueCycle } from './autoSyncCycle';
 
 /** The system ends a background task after 60 s. The rest is for saving the runs' progress. */
-export const BACKGROUND_DEADLINE_MS = 45_000;
+const DEADLINE_MS = 45_000;
 const CHECKPOINT_TIMEOUT_MS = 4000;
 
 export interface BackgroundTask {
-  isRunning(): boolean;
+  /** Resolves when the triggers that are being handled now have ended. */
+  waitUntilIdle(): Promise<unknown>;
 }
 
 interface TaskServices {
@@ -19,18 +21,18 @@ interface TaskServices {
   prepareState: () => Promise<void>;
 }
 
-type WindowEnd = 'finished' | 'deadline' | 'timeout';
+type WaitResult = 'finished' | 'deadline' | 'aborted';
 
-function waitForWindowEnd(
-  work: Promise<unknown>,
-  remainingMs: number,
-  timeoutSignal: AbortSignal,
-): Promise<WindowEnd> {
+function waitForCycle(
+  cycle: Promise<unknown>,
+  durationMs: number,
+  signal?: AbortSignal,
+): Promise<WaitResult> {
   let deadlineTimer: ReturnType<typeof setTimeout> | undefined;
-  return new Promise<WindowEnd>((resolve) => {
-    deadlineTimer = setTimeout(() => resolve('deadline'), remainingMs);
-    timeoutSignal.addEventListener('abort', () => resolve('timeout'));
-    void work.then(() => resolve('finished'));
+  return new Promise<WaitResult>((resolve) => {
+    deadlineTimer = setTimeout(() => resolve('deadline'), durationMs);
+    signal?.addEventListener('abort', () => resolve('aborted'));
+    void cycle.then(() => resolve('finished'));
   }).finally(() => clearTimeout(deadlineTimer));
 }
 
@@ -40,15 +42,30 @@ export function registerBackgroundTask(
   { queue, foregroundService, prepareState }: TaskServices,
 ): BackgroundTask {
   const { stores, backgroundScheduler, errorLog } = context;
-  let runningTaskCount = 0;
+  const runningTasks = new Set<Promise<unknown>>();
 
-  async function canOutliveWindow(): Promise<boolean> {
+  async function canOutliveTask(): Promise<boolean> {
     const isSyncing = stores.progress.getState().overallProgress !== null;
-    return isSyncing && foregroundService.startService({ retriesRefusal: true });
+    return isSyncing && foregroundService.startService();
+  }
+
+  async function deferCycle(cycle: Promise<unknown>): Promise<void> {
+    void queue.abortJobs('deadline', isAutomaticJob);
+    // A job that the user has requested too keeps running, so the cycle may not end in time.
+    await waitForCycle(cycle, CHECKPOINT_TIMEOUT_MS);
+  }
+
+  /** Android 15 and later limit the service's time per day, so it can end before the cycle. */
+  async function monitorForegroundService(cycle: Promise<unknown>): Promise<void> {
+    while ((await waitForCycle(cycle, DEADLINE_MS)) === 'deadline') {
+      if (!(await canOutliveTask())) {
+        return deferCycle(cycle);
+      }
+    }
   }
 
   async function runTask(timeoutSignal: AbortSignal): Promise<void> {
-    const deadlineTime = Date.now() + BACKGROUND_DEADLINE_MS;
+    const deadlineTime = Date.now() + DEADLINE_MS;
     await prepareState();
     const isSignedIn = stores.account.getState().status === 'signed_in';
     const { autoSync } = stores.configuration.getState().settings;
@@ -58,22 +75,21 @@ export function registerBackgroundTask(
 
     const cycle = errorLog.runGuarded('runDueCycle', () => runDueCycle(context, queue));
     holdWakeLock(context, cycle);
-    const windowEnd = await waitForWindowEnd(cycle, deadlineTime - Date.now(), timeoutSignal);
-    if (windowEnd === 'finished' || (windowEnd === 'deadline' && (await canOutliveWindow()))) {
-      return;
+    const waitResult = await waitForCycle(cycle, deadlineTime - Date.now(), timeoutSignal);
+    if (waitResult === 'deadline' && (await canOutliveTask())) {
+      void monitorForegroundService(cycle);
+    } else if (waitResult !== 'finished') {
+      await deferCycle(cycle);
     }
-    await queue.abortJobs('deadline', ({ options }) => options.trigger === 'auto');
-    // A job that the user has requested too keeps running, so the cycle may not end in time.
-    await waitForWindowEnd(cycle, CHECKPOINT_TIMEOUT_MS, timeoutSignal);
   }
 
   backgroundScheduler.setTaskHandler(async (timeoutSignal) => {
-    runningTaskCount += 1;
     const task = errorLog.runGuarded('runBackgroundTask', () => runTask(timeoutSignal));
+    runningTasks.add(task);
     holdWakeLock(context, task);
     await task;
-    runningTaskCount -= 1;
+    runningTasks.delete(task);
   });
 
-  return { isRunning: () => runningTaskCount > 0 };
+  return { waitUntilIdle: () => Promise.all(runningTasks) };
 }

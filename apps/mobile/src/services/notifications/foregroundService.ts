@@ -8,11 +8,10 @@ const UPDATE_INTERVAL_MS = 1000;
 
 /** The foreground service and its progress notification. No method rejects. */
 export interface ForegroundService {
-  /**
-   * Resolves with false when Android refuses the service. The answer is reused until
-   * `stopService`, unless `retriesRefusal` is set.
-   */
-  startService(options?: { retriesRefusal: boolean }): Promise<boolean>;
+  /** Resolves with false when Android refuses the service, or has ended it. */
+  startService(): Promise<boolean>;
+  /** Starts the service unless that has been attempted since the last `stopService`. */
+  startServiceOnce(): void;
   stopService(): Promise<void>;
 }
 
@@ -24,8 +23,8 @@ export function createForegroundService({
 }: ServiceContext): ForegroundService {
   // An update that overtook hideProgress would start the service again.
   const runExclusively = pLimit(1);
-  let startResult: Promise<boolean> | null = null;
-  let isRunning = false;
+  let isRequested = false;
+  let hasStarted = false;
   let lastUpdateTime = 0;
 
   function createNotification(): ProgressNotification {
@@ -59,27 +58,33 @@ export function createForegroundService({
     const isDue =
       overallProgress?.phase !== previous.overallProgress?.phase ||
       Math.abs(Date.now() - lastUpdateTime) >= UPDATE_INTERVAL_MS;
-    if (startResult && overallProgress && isDue) {
+    if (isRequested && overallProgress && isDue) {
       lastUpdateTime = Date.now();
-      void runExclusively(() => isRunning && showProgress());
+      void runExclusively(() => hasStarted && showProgress());
     }
   });
 
+  function startService(): Promise<boolean> {
+    isRequested = true;
+    return runExclusively(async () => {
+      const isShown = await showProgress();
+      hasStarted ||= isShown;
+      return isShown;
+    });
+  }
+
   return {
-    startService(options) {
-      if (startResult === null || options?.retriesRefusal) {
-        startResult = runExclusively(async () => {
-          isRunning ||= await showProgress();
-          return isRunning;
-        });
+    startService,
+    startServiceOnce() {
+      if (!isRequested) {
+        void startService();
       }
-      return startResult;
     },
     stopService() {
-      startResult = null;
+      isRequested = false;
       return runExclusively(async () => {
-        if (isRunning) {
-          isRunning = false;
+        if (hasStarted) {
+          hasStarted = false;
           await errorLog.runGuarded('hideProgress', () => notifier.hideProgress());
         }
       });

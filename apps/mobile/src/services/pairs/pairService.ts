@@ -25,7 +25,7 @@ export function createPairService(
   context: ServiceContext,
   { queue, cleanup, prompter, alerts }: PairServices,
 ): PairService {
-  const { stores, persisted, storageAccess, errorLog, getEngine } = context;
+  const { stores, persisted, storageAccess, getEngine } = context;
 
   function getAccountId(): string {
     const { account } = stores.account.getState();

@@ -40,17 +40,10 @@ export function createJobRunner(
 ): JobRunner {
   const { stores, errorLog, getEngine } = context;
 
-  function promptNewConflicts({ pairId, options }: SyncJob): void {
-    if (options.trigger === 'manual') {
-      prompter.promptNewConflicts(pairId);
-    }
-  }
-
   async function runEngine(job: SyncJob, { id: runId, trigger }: SyncRun): Promise<SyncRun> {
     const { pairId } = job;
     const engine = await getEngine();
     const target = await prepareSyncTarget(context, pairId, job.abortController.signal);
-    let hasUnpromptedReport = false;
     return engine.runSync({
       ...target,
       runId,
@@ -65,17 +58,14 @@ export function createJobRunner(
       },
       onReport(report) {
         reports.setReport(pairId, report);
-        hasUnpromptedReport = true;
+        if (job.options.trigger === 'manual' && job.abortReason === null) {
+          prompter.promptNewConflicts(pairId);
+        }
       },
       onProgress(pairProgress) {
         progress.updatePair(pairId, pairProgress);
         if (pairProgress.totalFileCount > 0) {
-          void foregroundService.startService();
-        }
-        // A run that fails before planning reports its old conflicts, and no progress follows.
-        if (hasUnpromptedReport && pairProgress.phase === 'transferring') {
-          hasUnpromptedReport = false;
-          promptNewConflicts(job);
+          foregroundService.startServiceOnce();
         }
       },
     });
@@ -101,7 +91,7 @@ export function createJobRunner(
     patchPair(stores, pairId, { lastError: null });
     progress.updatePair(pairId, INITIAL_PROGRESS);
     if (options.trigger === 'manual') {
-      void foregroundService.startService({ retriesRefusal: true });
+      void foregroundService.startService();
     }
     if (!options.decisions) {
       prompter.resetAskedConflicts(pairId);
@@ -113,9 +103,6 @@ export function createJobRunner(
     saveRun(stores, run);
     const completionTime = isRunComplete(run) && { lastSyncAt: run.endedAt };
     patchPair(stores, job.pairId, { lastError: run.errorCode, ...completionTime });
-    if (isRunComplete(run)) {
-      promptNewConflicts(job);
-    }
     await alerts.updatePairAlerts(run, job.options.trigger);
   }
 

@@ -46,6 +46,10 @@ export function isJobActive({ state }: SyncJob): boolean {
   return state === 'starting' || state === 'running';
 }
 
+export function isAutomaticJob({ options }: SyncJob): boolean {
+  return options.trigger === 'auto';
+}
+
 /** The first reason decides the outcome, except that `stopped` overrides any other. */
 export function abortJob(job: SyncJob, reason: AbortReason): void {
   if (job.abortReason === null || reason === 'stopped') {

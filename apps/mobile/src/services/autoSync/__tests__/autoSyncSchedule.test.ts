@@ -1,6 +1,6 @@
 import { MS_PER_DAY } from '@pairfold/domain';
 
-import { shiftClock, waitForResult } from '../../__tests__/support/fakeTime';
+import { MS_PER_MINUTE, shiftClock, waitForResult } from '../../__tests__/support/fakeTime';
 import {
   addPair,
   createApp,
@@ -42,6 +42,16 @@ test('a launch after a force stop registers the task again', async () => {
   await restartApp(app);
 
   expect(app.backgroundScheduler.periodicTask).toMatchObject({ intervalMinutes: 15 });
+});
+
+test('a launch does not postpone the next cycle', async () => {
+  const app = await createScheduledApp();
+  await runNextAutoSync(app);
+  shiftClock(5 * MS_PER_MINUTE);
+
+  await restartApp(app);
+
+  expect(app.backgroundScheduler.singleTask.delayMs).toBe(10 * MS_PER_MINUTE);
 });
 
 test('a failed registration is repeated on the next return to the foreground', async () => {

@@ -152,6 +152,32 @@ test('with a foreground service the run continues after the task has returned', 
   expect(getLastAutoRunAt(app)).not.toBeNull();
 });
 
+test('a run that loses its foreground service stops and schedules its continuation', async () => {
+  const app = await createAutoSyncApp();
+  await addVideoPair(app);
+  await runNextAutoSync(app);
+
+  app.notifier.allowsForegroundService = false;
+  await waitUntilQueueIdle(app);
+
+  expect(listRuns(app)).toMatchObject([{ result: 'cancelled' }]);
+  expect(app.backgroundScheduler.singleTask).not.toBeNull();
+});
+
+test('a launch during the task registers the periodic task only after it', async () => {
+  const app = await createAutoSyncApp();
+  await addVideoPair(app);
+  startHeadlessProcess(app);
+  const schedulePeriodicTask = jest.spyOn(app.backgroundScheduler, 'schedulePeriodicTask');
+  const task = app.backgroundScheduler.triggerTask();
+
+  await waitForResult(app.services.initializeApp());
+  expect(schedulePeriodicTask).not.toHaveBeenCalled();
+
+  await waitForResult(task);
+  expect(schedulePeriodicTask).toHaveBeenCalledTimes(1);
+});
+
 test("the system's timeout stops the run and schedules its continuation", async () => {
   const app = await createAutoSyncApp();
   await addVideoPair(app);
