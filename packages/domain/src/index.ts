@@ -14,3 +14,4 @@ export * from './syncPreview';
 export * from './syncRun';
 export * from './time';
 export * from './trashEntry';
+export * from './utf8';

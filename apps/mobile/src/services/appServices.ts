@@ -148,9 +148,9 @@ export interface DeviceService {
 /** The use cases that the UI calls. One instance serves the UI and the background task. */
 export interface AppServices {
   /**
-   * Hydrates the stores and restores the sign-in. Calls share one promise until it rejects, after
-   * which the next call tries again. Rejects when `configuration.json` exists and cannot be read,
-   * with `NewerVersionError` if a later release wrote it.
+   * Call when the UI mounts. Hydrates the stores, restores the sign-in and registers Auto Sync.
+   * Calls share one promise until it rejects, after which the next call tries again. Rejects when
+   * `configuration.json` cannot be read, with `NewerVersionError` if a later release wrote it.
    */
   initializeApp(): Promise<void>;
   stores: AppStores;

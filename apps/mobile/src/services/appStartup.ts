@@ -74,7 +74,7 @@ export function registerStartupHandlers(
     return isLoaded ? refreshState() : loadState();
   }
 
-  /** Only for a process with an activity. Registering would end a background task that is running. */
+  /** Only for a process with an activity. Registering would end a running background task. */
   function applyScheduleWhenIdle(): void {
     void backgroundTask.waitUntilIdle().then(() => schedule.applySchedule());
   }

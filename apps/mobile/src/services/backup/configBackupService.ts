@@ -1,5 +1,6 @@
 import {
   BACKUP_FORMAT_VERSION,
+  countUtf8Bytes,
   LimitExceededError,
   MAX_BACKUP_BYTES,
   type BackupPair,
@@ -73,7 +74,7 @@ export function createConfigBackupService(
         pairs: pairs.map(toBackupPair),
       };
       const json = JSON.stringify(backup, null, 2);
-      const byteCount = new TextEncoder().encode(json).length;
+      const byteCount = countUtf8Bytes(json);
       if (byteCount > MAX_BACKUP_BYTES) {
         throw new LimitExceededError(
           'backup_size',

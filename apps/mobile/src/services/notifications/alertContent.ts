@@ -63,8 +63,8 @@ export function createPairAlert(
     default:
       return {
         id,
-        title: t(`notifications.errors.${kind}.title`),
-        body: t(`notifications.errors.${kind}.body`, { name }),
+        title: t(`pair.error.${kind}.title`),
+        body: t(`notifications.errorBody.${kind}`, { name }),
         target: { screen: 'pair_detail', pairId },
       };
   }

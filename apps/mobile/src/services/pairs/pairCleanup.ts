@@ -34,10 +34,11 @@ export function createPairCleanup(
   return {
     async discardIndex(pairId) {
       await clearReport(pairId);
-      const result = await errorLog.runGuarded('discardIndex', async () =>
-        (await getEngine()).discardIndex(pairId),
-      );
-      return result !== null;
+      const isDiscarded = await errorLog.runGuarded('discardIndex', async () => {
+        await (await getEngine()).discardIndex(pairId);
+        return true;
+      });
+      return isDiscarded ?? false;
     },
     async deletePairData(pairId) {
       deletePairRuns(stores, pairId);
