@@ -1,5 +1,5 @@
-/** Timers fire late. A link may make up this much lost time, so that it reaches its full rate. */
-const TIMER_SLACK_MS = 5;
+/** Timers fire late. A body may make up this much lost time, so that it reaches the full rate. */
+const TIMER_SLACK_MS = 100;
 
 export interface LinkSettings {
   /** Added to every request. */
@@ -35,12 +35,22 @@ export class Link {
     return waitForDelay(this.settings.latencyMs);
   }
 
-  waitForTransfer(direction: 'upload' | 'download', byteCount: number): Promise<void> {
-    const now = performance.now();
-    const durationMs = ((byteCount * 8) / this.settings[`${direction}BitsPerSecond`]) * 1000;
-    const endTime = Math.max(this.busyUntil[direction], now - TIMER_SLACK_MS) + durationMs;
-    this.busyUntil[direction] = endTime;
-    return waitForDelay(endTime - now);
+  /** Yields each block of one body once the link has had time to carry it. */
+  async *throttleBlocks<Block extends Uint8Array>(
+    direction: 'upload' | 'download',
+    blocks: AsyncIterable<Block> | Iterable<Block>,
+    onBlock: (byteCount: number) => void,
+  ): AsyncGenerator<Block> {
+    const bodyStartTime = performance.now();
+    for await (const block of blocks) {
+      const now = performance.now();
+      const durationMs = ((block.length * 8) / this.settings[`${direction}BitsPerSecond`]) * 1000;
+      const startTime = Math.max(this.busyUntil[direction], bodyStartTime, now - TIMER_SLACK_MS);
+      this.busyUntil[direction] = startTime + durationMs;
+      await waitForDelay(startTime + durationMs - now);
+      onBlock(block.length);
+      yield block;
+    }
   }
 
   /** A token bucket that holds one second of writes. */

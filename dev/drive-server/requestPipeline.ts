@@ -29,23 +29,22 @@ export interface PipelineContext {
   findDrive(accessToken: string): Promise<AccountDrive | null>;
 }
 
-async function* receiveBody(context: PipelineContext, request: Request): AsyncGenerator<Buffer> {
-  for await (const block of request as AsyncIterable<Buffer>) {
-    await context.link.waitForTransfer('upload', block.length);
-    context.counters.receivedBytes += block.length;
-    yield block;
-  }
+function receiveBody(
+  { link, counters }: PipelineContext,
+  request: Request,
+): AsyncGenerator<Buffer> {
+  return link.throttleBlocks<Buffer>('upload', request, (byteCount) => {
+    counters.receivedBytes += byteCount;
+  });
 }
 
-async function* sendBody(
-  context: PipelineContext,
+function sendBody(
+  { link, counters }: PipelineContext,
   content: FileContent,
 ): AsyncGenerator<Uint8Array> {
-  for (const block of content.readBlocks(BLOCK_BYTES)) {
-    await context.link.waitForTransfer('download', block.length);
-    context.counters.sentBytes += block.length;
-    yield block;
-  }
+  return link.throttleBlocks('download', content.readBlocks(BLOCK_BYTES), (byteCount) => {
+    counters.sentBytes += byteCount;
+  });
 }
 
 async function runHandler(

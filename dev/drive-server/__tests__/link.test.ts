@@ -13,7 +13,10 @@ test('concurrent transfers share the bandwidth of their direction', async () => 
   });
 
   const endTimes = ['upload', 'upload', 'download'].map((direction) =>
-    link.waitForTransfer(direction, 1000).then(Date.now),
+    link
+      .throttleBlocks(direction, [new Uint8Array(1000)], () => {})
+      .next()
+      .then(Date.now),
   );
   await vi.runAllTimersAsync();
 
