@@ -1,6 +1,7 @@
 export * from './account';
 export * from './callables';
 export * from './configBackup';
+export * from './createSyncRun';
 export * from './driveRules';
 export * from './driveStore';
 export * from './errors';

@@ -1,4 +1,5 @@
-import type { SyncErrorCode, SyncRun } from '@pairfold/domain';
+import { createSyncRun, type SyncErrorCode, type SyncRun } from '@pairfold/domain';
+import { v4 as createUuid } from 'uuid';
 
 import type { ConflictPrompter } from '../decisions/conflictPrompter';
 import type { ReportPublisher } from '../decisions/reportPublisher';
@@ -10,7 +11,7 @@ import { prepareSyncTarget } from '../pairs/syncTarget';
 import type { ServiceContext } from '../serviceContext';
 import { INITIAL_PROGRESS, type ProgressTracker } from './progressTracker';
 import { findUnmetCondition } from './runConditions';
-import { createStartedRun, isRunComplete, saveRun } from './runHistory';
+import { isRunComplete, saveRun } from './runHistory';
 import { abortJob, type SyncJob } from './syncJob';
 
 /** Performs the jobs that the queue starts. No method rejects. */
@@ -86,7 +87,7 @@ export function createJobRunner(
   }
 
   function recordStart({ pairId, options }: SyncJob): SyncRun {
-    const run = createStartedRun(pairId, options.trigger);
+    const run = createSyncRun(createUuid(), pairId, options.trigger);
     saveRun(stores, run);
     patchPair(stores, pairId, { lastError: null });
     progress.updatePair(pairId, INITIAL_PROGRESS);

@@ -1,5 +1,4 @@
-import { MS_PER_DAY, RETENTION_DAYS, type SyncRun, type SyncTrigger } from '@pairfold/domain';
-import { v4 as createUuid } from 'uuid';
+import { MS_PER_DAY, RETENTION_DAYS, type SyncRun } from '@pairfold/domain';
 
 import type { AppStores } from '../../stores/appStores';
 
@@ -8,27 +7,6 @@ export const MAX_UNCHANGED_RUN_COUNT = 1000;
 
 export function hasChanges(run: SyncRun): boolean {
   return run.uploaded + run.downloaded + run.deleted + run.moved + run.changedDirectories > 0;
-}
-
-export function createStartedRun(pairId: string, trigger: SyncTrigger): SyncRun {
-  return {
-    id: createUuid(),
-    pairId,
-    trigger,
-    startedAt: new Date().toISOString(),
-    endedAt: null,
-    uploaded: 0,
-    downloaded: 0,
-    deleted: 0,
-    moved: 0,
-    changedDirectories: 0,
-    conflicts: 0,
-    failed: 0,
-    uploadedBytes: 0,
-    downloadedBytes: 0,
-    result: 'running',
-    errorCode: null,
-  };
 }
 
 /** True when `run` went through its whole plan, so that its pair's report is current. */
