@@ -1,10 +1,8 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
 const DEFAULT_FLUSH_MS = 1000;
 const FLUSH_STEP_COUNT = 10;
-
-const user = userEvent.setup();
 
 /** Advances the clock in steps, because React commits, and starts new timers, only between them. */
 export async function flushTimers(durationMs = DEFAULT_FLUSH_MS) {
@@ -19,8 +17,18 @@ export async function actAndFlush(action) {
   await flushTimers();
 }
 
+/** On Android an open modal is its own window, which receives all input. */
+function findOpenModal() {
+  return screen.UNSAFE_queryAllByType('Modal').at(-1);
+}
+
+function getControl(role, name) {
+  return within(findOpenModal() ?? screen.root).getByRole(role, { name });
+}
+
+/** Sends the click that TalkBack sends. A touch would start a ripple, which Jest's preset lacks. */
 export async function pressControl(role, name) {
-  await user.press(screen.getByRole(role, { name }));
+  fireEvent(getControl(role, name), 'click');
   await flushTimers();
 }
 
@@ -29,19 +37,18 @@ export function pressButton(name) {
 }
 
 export async function longPressButton(name) {
-  await user.longPress(screen.getByRole('button', { name }));
+  fireEvent(getControl('button', name), 'longPress');
   await flushTimers();
 }
 
 /** Replaces the text of the field that has `label`. */
 export async function typeText(label, text) {
-  await user.paste(screen.getByLabelText(label), text);
+  fireEvent.changeText(screen.getByLabelText(label), text);
   await flushTimers();
 }
 
-/** On Android an open modal is its own window, and receives the button instead of the activity. */
 export function pressHardwareBack() {
-  const [modal] = screen.UNSAFE_queryAllByType('Modal');
+  const modal = findOpenModal();
   return actAndFlush(
     modal ? modal.props.onRequestClose : () => DeviceEventEmitter.emit('hardwareBackPress'),
   );

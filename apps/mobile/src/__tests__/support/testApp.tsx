@@ -1,3 +1,5 @@
+import './deprecationFilter';
+
 import { createFakeDependencies } from '@pairfold/dev/fakes/createFakeDependencies';
 import { PRIMARY_STORAGE_PATH } from '@pairfold/dev/fakes/fakeStorageAccess';
 import { fireEvent, render, screen } from '@testing-library/react-native';

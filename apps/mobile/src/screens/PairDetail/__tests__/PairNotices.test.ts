@@ -1,0 +1,119 @@
+import { generateContent } from '@pairfold/dev/fakes/fileContent';
+import { SECOND_TEST_ACCOUNT } from '@pairfold/dev/testAccounts';
+import { QuotaExceededError } from '@pairfold/domain';
+import { screen } from '@testing-library/react-native';
+
+import { pressButton } from '../../../__tests__/support/interactions';
+import {
+  addConflictingPair,
+  addPairWithHeldDeletions,
+  selectDirectory,
+} from '../../../__tests__/support/scenarios';
+import {
+  addPair,
+  createTestApp,
+  getPairs,
+  renderApp,
+  runSync,
+} from '../../../__tests__/support/testApp';
+
+async function openNotesDetail(app) {
+  await renderApp(app);
+  await pressButton('Notes');
+}
+
+async function openFailedPair(injectFault) {
+  const app = await createTestApp();
+  const pair = await addPair(app, { localFiles: { 'a.md': 'content' } });
+  await injectFault(app, pair);
+  await app.services.device.refreshStatus();
+  await runSync(app, pair);
+  await openNotesDetail(app);
+  return app;
+}
+
+test('a missing permission offers "Grant access", and syncs once it is granted', async () => {
+  const app = await openFailedPair(({ storageAccess }) => {
+    storageAccess.isPermissionGranted = false;
+  });
+  expect(screen.getByText(/^Storage access is off/)).toBeOnTheScreen();
+
+  await pressButton('Grant access');
+
+  expect(app.driveStore.files.readTexts('Notes')).toEqual({ 'a.md': 'content' });
+});
+
+test('a missing local root offers to choose another directory', async () => {
+  await openFailedPair(({ fileSystem }, pair) => fileSystem.files.removePath(pair.localUri));
+
+  await pressButton('Choose folder');
+
+  expect(screen.getByRole('heading', { name: 'Choose a phone folder' })).toBeOnTheScreen();
+});
+
+test('Reselect replaces a missing remote root and clears the error', async () => {
+  const app = await openFailedPair(({ driveStore }) => driveStore.files.trashPath('Notes'));
+  app.driveStore.files.createDirectory('Archive');
+
+  await pressButton('Reselect');
+  await selectDirectory('Archive');
+  await pressButton('Save');
+
+  expect(getPairs(app)).toMatchObject([
+    { remotePath: '/Archive', syncType: 'two_way_confirm', status: 'idle' },
+  ]);
+});
+
+test('the pair of another account offers Reselect instead of a sync', async () => {
+  await openFailedPair(async ({ services, oauthConsent }) => {
+    await services.account.signOut();
+    oauthConsent.accountId = SECOND_TEST_ACCOUNT.id;
+    await services.account.signIn();
+  });
+
+  expect(screen.getByRole('button', { name: 'Reselect' })).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'Sync now' })).toBeDisabled();
+});
+
+test('a full drive offers Retry', async () => {
+  const app = await openFailedPair(({ driveStore }) =>
+    driveStore.failNext(new QuotaExceededError('Quota exceeded'), { method: 'upload' }),
+  );
+  expect(screen.getByText(/^Uploads have stopped/)).toBeOnTheScreen();
+
+  await pressButton('Retry');
+
+  expect(app.driveStore.files.readTexts('Notes')).toEqual({ 'a.md': 'content' });
+});
+
+test('a full phone leads to Recently deleted', async () => {
+  await openFailedPair(({ driveStore, fileSystem }) => {
+    driveStore.files.writeFile('Notes/video.mp4', generateContent(2e9));
+    fileSystem.setFreeSpace(1e9);
+  });
+
+  await pressButton('Recently deleted');
+
+  expect(screen.getByRole('heading', { name: 'Recently deleted' })).toBeOnTheScreen();
+});
+
+test('"Resolve conflicts" asks a skipped conflict again', async () => {
+  const app = await createTestApp();
+  await runSync(app, await addConflictingPair(app));
+  app.services.decisions.dismissConflicts();
+  await openNotesDetail(app);
+
+  await pressButton('Resolve conflicts');
+
+  expect(screen.getByRole('heading', { name: 'Changed in both places' })).toBeOnTheScreen();
+});
+
+test('"Review deletions" lists the held deletions', async () => {
+  const app = await createTestApp();
+  await addPairWithHeldDeletions(app);
+  await openNotesDetail(app);
+
+  await pressButton('Review deletions');
+
+  expect(screen.getByRole('heading', { name: 'Review deletions' })).toBeOnTheScreen();
+});
