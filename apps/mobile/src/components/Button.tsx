@@ -16,7 +16,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 type ButtonVariant = 'filled' | 'tonal' | 'outlined';
 
-export interface ButtonProps extends Pick<TouchableProps, 'role' | 'aria-selected'> {
+export interface ButtonProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
   label: string;
   /** Keeps `label` on one line, shortened in the middle. */
   isLabelPath?: boolean;

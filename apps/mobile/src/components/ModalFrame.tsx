@@ -1,12 +1,13 @@
 import { radius, spacing } from '@pairfold/theme';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useTheme } from '../hooks/useTheme';
 import { ModalHeader, type ModalHeaderProps } from './ModalHeader';
+import { SheetHandle } from './SheetHandle';
 
 export interface ModalProps extends PropsWithChildren, ModalHeaderProps {
   isVisible: boolean;
@@ -45,6 +46,7 @@ export function ModalFrame({
   const frame = useSafeAreaFrame();
   // react-native-animatable replaces a duration of 0 with its default of one second.
   const durationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
+  const [dragOffset] = useState(() => new Animated.Value(0));
   const isSheet = variant === 'sheet';
   const bottomInset = isSheet
     ? { paddingBottom: insets.bottom }
@@ -72,21 +74,24 @@ export function ModalFrame({
         behavior="padding"
         style={[styles.container, isSheet ? styles.sheetContainer : styles.dialogContainer]}
       >
-        <View
+        <Animated.View
           style={[
             styles.surface,
             styles[variant],
             bottomInset,
             { backgroundColor: colors.surface, marginTop: insets.top + spacing.gap },
+            { transform: [{ translateY: dragOffset }] },
           ]}
         >
-          {isSheet && <View style={[styles.handle, { backgroundColor: colors.progressTrack }]} />}
+          {isSheet && (
+            <SheetHandle dragOffset={dragOffset} durationMs={durationMs} onDismiss={onDismiss} />
+          )}
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             <ModalHeader {...headerProps} />
             {children}
           </ScrollView>
           {footer && <View style={styles.content}>{footer}</View>}
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -103,13 +108,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.screen,
     paddingBottom: spacing.smallGap,
     borderRadius: radius.dialog,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 36,
-    height: 4,
-    marginVertical: 11,
-    borderRadius: radius.pill,
   },
   content: { gap: spacing.gap, paddingHorizontal: spacing.screen, paddingBottom: spacing.gap },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from './Notice';
 
-/** For a sheet or dialog, whose window would cover the snackbar. */
+/** Stays beside a form's Save button, where a sheet or the keyboard would cover the snackbar. */
 export function SaveFailedNotice(): ReactElement {
   const { t } = useTranslation();
   return <Notice tone="error" icon={CircleAlert} message={t('common.saveFailed')} />;

@@ -30,14 +30,14 @@ function describeActivity(t: TFunction, { phase, currentTransfer }: SyncProgress
 export function TransferProgress({ progress }: { progress: SyncProgress }): ReactElement {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
-  const fraction = getProgressFraction(progress);
+  const fraction = progress.totalFileCount > 0 ? getProgressFraction(progress) : null;
   return (
     <View style={styles.container}>
       <View style={styles.labels}>
         <AppText color="textSecondary" isPath style={styles.activity}>
           {describeActivity(t, progress)}
         </AppText>
-        {progress.totalFileCount > 0 && (
+        {fraction !== null && (
           <AppText style={styles.percentage}>{formatPercent(fraction)}</AppText>
         )}
       </View>

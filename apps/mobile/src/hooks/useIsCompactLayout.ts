@@ -4,8 +4,8 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 const MIN_REGULAR_WIDTH = 350;
 
 /** True when a narrow screen or a large font scale leaves little room for text on one line. */
-export function useIsCompactLayout(): boolean {
+export function useIsCompactLayout(minWidth = MIN_REGULAR_WIDTH): boolean {
   const { width } = useSafeAreaFrame();
   const { fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return width / fontScale < minWidth;
 }

@@ -31,10 +31,19 @@ export function Breadcrumbs({ directoryNames, onOpenParent }: BreadcrumbsProps):
         isDisabled={!hasParent}
         onPress={onOpenParent}
       />
-      <AppText aria-live="polite" color="textSecondary" isPath style={styles.path}>
-        {ancestorNames.map((name) => `${name} › `).join('')}
-        <AppText style={styles.currentName}>{directoryNames.at(-1)}</AppText>
-      </AppText>
+      <View accessible aria-live="polite" style={styles.path}>
+        {hasParent && (
+          <>
+            <AppText color="textSecondary" isPath style={styles.ancestors}>
+              {ancestorNames.join(' › ')}
+            </AppText>
+            <AppText color="textSecondary">›</AppText>
+          </>
+        )}
+        <AppText isPath style={[styles.currentName, hasParent && styles.nestedName]}>
+          {directoryNames.at(-1)}
+        </AppText>
+      </View>
     </View>
   );
 }
@@ -45,8 +54,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.gap,
     paddingHorizontal: spacing.screen,
-    paddingVertical: spacing.gap / 2,
+    paddingBottom: spacing.gap,
   },
-  path: { flex: 1 },
-  currentName: { fontWeight: '700' },
+  path: { flex: 1, flexDirection: 'row', gap: 4 },
+  ancestors: { flexShrink: 1 },
+  currentName: { maxWidth: '100%', fontWeight: '700' },
+  nestedName: { maxWidth: '65%' },
 });

@@ -2,7 +2,7 @@ import { spacing } from '@pairfold/theme';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { joinDetails } from '../../i18n/joinDetails';
 import type { DirectoryListing } from '../../services/appServices';
@@ -32,9 +32,7 @@ export function DirectoryList<Directory>({
   if (!listing) {
     return (
       <ScrollContent>
-        <View style={styles.skeleton}>
-          <SkeletonRows />
-        </View>
+        <SkeletonRows />
       </ScrollContent>
     );
   }
@@ -71,7 +69,5 @@ export function DirectoryList<Directory>({
 }
 
 const styles = StyleSheet.create({
-  // Matches the space above the first row of a `GroupedList`.
-  skeleton: { paddingTop: spacing.gap },
   counts: { paddingTop: spacing.gap, textAlign: 'center' },
 });

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, type FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -13,7 +13,10 @@ import { ButtonRow } from '../ButtonRow';
 import { Dialog } from '../Dialog';
 import { Notice } from '../Notice';
 import { TextField } from '../TextField';
-import { validateDirectoryName } from './validateDirectoryName';
+import { validateDirectoryName, type DirectoryNameError } from './validateDirectoryName';
+
+/** The form stores a code as the field's error message. */
+type NameErrorCode = DirectoryNameError | 'duplicate';
 
 interface NewDirectoryDialogProps<Directory> {
   side: SyncSide;
@@ -40,14 +43,13 @@ export function NewDirectoryDialog<Directory>({
   const creation = useMutation({ mutationFn: createDirectory });
   const isBusy = creation.isPending || !modalProps.isVisible;
 
-  function validateName(name: string): string | true {
-    const nameError = validateDirectoryName(name.trim(), side);
-    return nameError === null || t(`common.newDirectory.nameError.${nameError}`);
+  function describeError(error: FieldError | undefined): string | undefined {
+    return error && t(`common.newDirectory.nameError.${error.message as NameErrorCode}`);
   }
 
   function handleResult(directory: Directory | null): void {
     if (directory === null) {
-      setError('name', { message: t('common.newDirectory.nameError.duplicate') });
+      setError('name', { message: 'duplicate' });
     } else {
       closeModal(() => onCreated(directory));
     }
@@ -88,13 +90,14 @@ export function NewDirectoryDialog<Directory>({
       <Controller
         control={control}
         name="name"
-        rules={{ validate: validateName }}
+        rules={{ validate: (name) => validateDirectoryName(name.trim(), side) ?? true }}
         render={({ field: { ref, value, onChange }, fieldState: { error } }) => (
           <TextField
             ref={ref}
             label={t('common.newDirectory.nameLabel')}
             value={value}
-            errorMessage={error?.message}
+            hint={t('common.newDirectory.nameHint')}
+            errorMessage={describeError(error)}
             autoCorrect={false}
             enterKeyHint="done"
             submitBehavior="submit"

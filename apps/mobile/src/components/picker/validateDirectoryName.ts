@@ -1,4 +1,4 @@
-import type { SyncSide } from '@pairfold/domain';
+import { countUtf8Bytes, type SyncSide } from '@pairfold/domain';
 
 export type DirectoryNameError =
   'empty' | 'too_long' | 'separator' | 'unsupported_character' | 'unsupported_name';
@@ -11,7 +11,7 @@ function validateLocalName(name: string): DirectoryNameError | null {
   if (UNSUPPORTED_LOCAL_CHARACTERS.test(name)) {
     return 'unsupported_character';
   }
-  const isOversized = new TextEncoder().encode(name).length > MAX_LOCAL_NAME_BYTES;
+  const isOversized = countUtf8Bytes(name) > MAX_LOCAL_NAME_BYTES;
   return isOversized || name === '.' || name === '..' ? 'unsupported_name' : null;
 }
 

@@ -14,15 +14,12 @@ import { useServices } from '../../hooks/useServices';
 import { AccountNotice } from './AccountNotice';
 import { FeatureList } from './FeatureList';
 
-function SignInFooter(): ReactElement {
+function SignInFooter({ isOffline }: { isOffline: boolean }): ReactElement {
   const { t } = useTranslation();
   const { account } = useServices();
   const isSigningIn = useAppStore('account', ({ status }) => status !== 'signed_out');
-  const notice = useAppStore('account', (state) => state.notice);
-  const isOffline = useAppStore('device', ({ networkStatus }) => networkStatus === 'offline');
   return (
     <>
-      {notice && <AccountNotice notice={isOffline ? 'offline' : notice} />}
       <Button
         label={isSigningIn ? t('account.signingIn') : t('account.chooseAccount')}
         icon={CircleUserRound}
@@ -40,19 +37,23 @@ function SignInFooter(): ReactElement {
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
+  const isOffline = useAppStore('device', ({ networkStatus }) => networkStatus === 'offline');
+  const notice = useAppStore('account', (state) => (isOffline ? 'offline' : state.notice));
   return (
-    <Screen footer={<SignInFooter />}>
+    <Screen footer={<SignInFooter isOffline={isOffline} />}>
       <ScrollContent>
         <View style={styles.introduction}>
           <Logo size={isCompact ? 64 : 96} />
           <AppText role="heading" variant="display" style={styles.appName}>
             Pairfold
           </AppText>
-          <AppText color="textSecondary" style={styles.tagline}>
-            {t('account.tagline')}
-          </AppText>
+          {!(isCompact && notice) && (
+            <AppText color="textSecondary" style={styles.tagline}>
+              {t('account.tagline')}
+            </AppText>
+          )}
         </View>
-        <FeatureList />
+        {notice ? <AccountNotice notice={notice} /> : <FeatureList />}
       </ScrollContent>
     </Screen>
   );

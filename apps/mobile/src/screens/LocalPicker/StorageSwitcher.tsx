@@ -2,7 +2,7 @@ import { spacing } from '@pairfold/theme';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
 import { STORAGE_ICONS } from '../../components/directoryIcons';
 import type { StorageOption } from './storageOptions';
 
@@ -18,22 +18,19 @@ export function StorageSwitcher({
   onSelect,
 }: StorageSwitcherProps): ReactElement {
   return (
-    <View role="tablist" style={styles.container}>
+    <View role="radiogroup" style={styles.container}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.options}
       >
         {options.map(({ key, kind, label }) => (
-          <Button
+          <Chip
             key={key}
-            role="tab"
-            aria-selected={key === selectedKey}
+            role="radio"
             label={label}
             icon={STORAGE_ICONS[kind]}
-            variant={key === selectedKey ? 'filled' : 'outlined'}
-            tone="neutral"
-            size="small"
+            isSelected={key === selectedKey}
             onPress={() => onSelect(key)}
           />
         ))}
@@ -43,7 +40,7 @@ export function StorageSwitcher({
 }
 
 const styles = StyleSheet.create({
-  container: { marginTop: -spacing.gap / 2 },
+  container: { marginTop: -spacing.gap / 2, marginBottom: spacing.gap / 2 },
   // The vertical padding holds the buttons' `hitSlop`, which cannot extend past their parent.
   options: {
     gap: spacing.smallGap,

@@ -12,6 +12,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { PairMenu, type PairMenuState } from '../PairMenu/PairMenu';
 import { AdFooter } from './AdFooter';
@@ -22,15 +23,18 @@ import { SyncHeader } from './SyncHeader';
 
 function EmptyPairList({ onAdd }: { onAdd: () => void }): ReactElement {
   const { t } = useTranslation();
+  // On a small screen the card would push the Add button out of view.
+  const isCompact = useIsCompactLayout();
   return (
     <ScrollContent>
-      <AutoSyncCard />
+      {!isCompact && <AutoSyncCard />}
       <EmptyState
         icon={FolderSync}
         title={t('pairList.empty.title')}
         message={t('pairList.empty.message')}
         action={{ label: t('pairList.addPair'), icon: Plus, onPress: onAdd }}
       />
+      {isCompact && <AutoSyncCard />}
     </ScrollContent>
   );
 }

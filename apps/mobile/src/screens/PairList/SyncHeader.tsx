@@ -3,10 +3,10 @@ import CircleStop from 'lucide-react-native/icons/circle-stop';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useAllPairConditions, type PairCondition } from '../../hooks/usePairCondition';
 import { useServices } from '../../hooks/useServices';
 
@@ -19,8 +19,8 @@ const ATTENTION_CONDITIONS: PairCondition[] = [
 ];
 const PENDING_CONDITIONS: PairCondition[] = ['waiting', 'incomplete', 'never_synced'];
 
-/** Above this font scale, the button's label would leave no room for the title. */
-const MAX_LABEL_FONT_SCALE = 1.3;
+/** The screen width, at a 100% font scale, that holds the title beside a labelled button. */
+const MIN_LABELLED_WIDTH = 300;
 
 function countMatches(conditions: PairCondition[], expectedConditions: PairCondition[]): number {
   return conditions.filter((condition) => expectedConditions.includes(condition)).length;
@@ -47,7 +47,7 @@ function summarizeConditions(t: TFunction, enabledConditions: PairCondition[]): 
 export function SyncHeader(): ReactElement {
   const { t } = useTranslation();
   const { sync } = useServices();
-  const isIconOnly = useWindowDimensions().fontScale > MAX_LABEL_FONT_SCALE;
+  const isIconOnly = useIsCompactLayout(MIN_LABELLED_WIDTH);
   const conditions = useAllPairConditions();
   const enabledConditions = conditions.filter((condition) => condition !== 'disabled');
   const summary =

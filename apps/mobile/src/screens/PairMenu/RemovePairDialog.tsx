@@ -1,12 +1,9 @@
 import type { FolderPair } from '@pairfold/domain';
-import { useMutation } from '@tanstack/react-query';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { SaveFailedNotice } from '../../components/SaveFailedNotice';
-import { useModal } from '../../hooks/useModal';
+import { MutationDialog } from '../../components/MutationDialog';
 import { usePairLabels } from '../../hooks/usePairLabels';
 import { useServices } from '../../hooks/useServices';
 
@@ -19,23 +16,16 @@ export function RemovePairDialog({ pair, onClosed }: RemovePairDialogProps): Rea
   const { t } = useTranslation();
   const { pairs } = useServices();
   const { getPairName } = usePairLabels();
-  const { modalProps, closeModal } = useModal(onClosed);
-  const removal = useMutation({
-    mutationFn: () => pairs.removePair(pair.id),
-    onSuccess: () => closeModal(),
-  });
   return (
-    <ConfirmDialog
-      {...modalProps}
+    <MutationDialog
       icon={Trash2}
       tone="error"
       title={t('pair.removal.title', { name: getPairName(pair) })}
       message={t('pair.removal.message')}
       confirmLabel={t('pair.action.remove')}
-      isBusy={removal.isPending || removal.isSuccess}
-      onConfirm={removal.mutate}
-    >
-      {removal.isError && <SaveFailedNotice />}
-    </ConfirmDialog>
+      failureMessage={t('common.saveFailed')}
+      mutationFn={() => pairs.removePair(pair.id)}
+      onClosed={onClosed}
+    />
   );
 }
