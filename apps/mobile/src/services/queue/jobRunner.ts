@@ -101,6 +101,7 @@ export function createJobRunner(
   }
 
   async function recordEnd(job: SyncJob, run: SyncRun): Promise<void> {
+    progress.finishPair(job.pairId);
     saveRun(stores, run);
     const completionTime = isRunComplete(run) && { lastSyncAt: run.endedAt };
     patchPair(stores, job.pairId, { lastError: run.errorCode, ...completionTime });

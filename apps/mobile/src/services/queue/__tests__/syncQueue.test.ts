@@ -137,6 +137,31 @@ test('stopPair leaves the other pair running', async () => {
   expect(listStatuses(app)).toEqual(['idle', 'syncing']);
 });
 
+test('an ended pair leaves the progress store while another pair runs', async () => {
+  const app = await createApp();
+  const endedPair = await addPair(app, { localPath: 'A' });
+  const runningPair = await addPair(app, { localPath: 'B' });
+  await startSlowSync(app);
+
+  await waitForResult(app.services.sync.stopPair(endedPair.id));
+  await jest.advanceTimersByTimeAsync(250);
+
+  expect(Object.keys(app.stores.progress.getState().progressByPairId)).toEqual([runningPair.id]);
+});
+
+test('the progress totals exclude runs from before the queue was last idle', async () => {
+  const app = await createApp();
+  await addSyncedPair(app, { localPath: 'A', localFiles: createFiles(2) });
+  const pair = await addPair(app, { localPath: 'B' });
+  app.driveStore.faults.latencyMs = 1000;
+
+  void app.services.sync.syncPair(pair.id);
+  await jest.advanceTimersByTimeAsync(100);
+
+  const { overallProgress } = app.stores.progress.getState();
+  expect(overallProgress).toMatchObject({ totalFileCount: 0, currentTransfer: null });
+});
+
 test('a request straight after Stop starts a new run', async () => {
   const app = await createApp();
   await addPair(app, { localFiles: createFiles(1) });
