@@ -125,17 +125,20 @@ async function continueSession(apiRequest: ApiRequest, sessionId: string): Promi
   if (!session || !details) {
     throw new ApiError(404, 'notFound', `Upload session ${sessionId} does not exist`);
   }
-  await receiveChunk(apiRequest, session, details);
+  if (!session.file) {
+    await receiveChunk(apiRequest, session, details);
+  }
   const { size } = session.content;
-  if (size !== session.totalBytes) {
-    return { status: 308, headers: size > 0 ? { Range: `bytes=0-${size - 1}` } : {} };
-  }
-  if (details.writer) {
-    session.content = details.writer.finishContent(session.content);
+  if (!session.file && size === session.totalBytes) {
+    session.content = details.writer?.finishContent(session.content) ?? session.content;
     details.writer = null;
+    session.file = commitUpload(apiRequest, session.target, session.content);
+    // A complete session must not keep its bytes in memory after the file is replaced.
+    session.content = FileContent.EMPTY;
   }
-  session.file ??= commitUpload(apiRequest, session.target, session.content);
-  return createFileReply(session.file, details.fields);
+  return session.file
+    ? createFileReply(session.file, details.fields)
+    : { status: 308, headers: size > 0 ? { Range: `bytes=0-${size - 1}` } : {} };
 }
 
 export function uploadFile(apiRequest: ApiRequest): Promise<Reply> {

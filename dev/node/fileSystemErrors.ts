@@ -20,6 +20,11 @@ export function toFileSystemError(error: unknown): FileSystemError {
   return new FileSystemError(code, (error as Error).message);
 }
 
-export function throwFileSystemError(error: unknown): never {
-  throw toFileSystemError(error);
+/** Runs a synchronous `node:fs` operation, and throws its error as a `FileSystemError`. */
+export function translateErrors<Result>(operation: () => Result): Result {
+  try {
+    return operation();
+  } catch (error) {
+    throw toFileSystemError(error);
+  }
 }

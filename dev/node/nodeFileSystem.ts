@@ -1,12 +1,26 @@
 import { createHash } from 'node:crypto';
-import { createReadStream, lstatSync, promises as fs, type Stats } from 'node:fs';
+import fs, { type Stats } from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
 
 import { joinPath, type DirectoryEntry, type FileStat, type FileSystem } from '@pairfold/domain';
 
-import { getErrno, throwFileSystemError, toFileSystemError } from './fileSystemErrors';
+import { readFileBlocks } from './fileBlocks';
+import { getErrno, toFileSystemError } from './fileSystemErrors';
 
-const STATS_PER_TASK = 250;
+const STATS_PER_TASK = 100;
+
+/**
+ * Runs `operation` in a task of its own, as a native module would. Short operations use the
+ * synchronous calls, each of which is several times cheaper than a trip through the thread pool.
+ */
+async function runOperation<Result>(operation: () => Result | Promise<Result>): Promise<Result> {
+  await setImmediate();
+  try {
+    return await operation();
+  } catch (error) {
+    throw toFileSystemError(error);
+  }
+}
 
 function getFileType(stats: Stats): FileStat['type'] {
   if (stats.isFile()) {
@@ -20,17 +34,10 @@ function toFileStat(stats: Stats): FileStat {
   return { type: getFileType(stats), size: stats.size, modifiedAt: Math.round(stats.mtimeMs) };
 }
 
-function ignoreMissingPath(error: unknown): void {
-  if (!['ENOENT', 'ENOTDIR'].includes(getErrno(error))) {
-    throwFileSystemError(error);
-  }
-}
-
 async function readDirectory(path: string): Promise<DirectoryEntry[]> {
   const entries: DirectoryEntry[] = [];
-  for (const name of await fs.readdir(path)) {
-    // One lstat is several times cheaper than the thread pool round trip of its async form.
-    const stats = lstatSync(joinPath(path, name), { throwIfNoEntry: false });
+  for (const name of fs.readdirSync(path)) {
+    const stats = fs.lstatSync(joinPath(path, name), { throwIfNoEntry: false });
     if (stats) {
       entries.push({ name, ...toFileStat(stats) });
     }
@@ -41,67 +48,72 @@ async function readDirectory(path: string): Promise<DirectoryEntry[]> {
   return entries;
 }
 
-async function getStat(path: string): Promise<FileStat | null> {
+function getStat(path: string): FileStat | null {
   try {
-    return toFileStat(await fs.lstat(path));
+    const stats = fs.lstatSync(path, { throwIfNoEntry: false });
+    return stats ? toFileStat(stats) : null;
   } catch (error) {
-    return toFileSystemError(error).code === 'inaccessible' ? null : throwFileSystemError(error);
+    if (toFileSystemError(error).code !== 'inaccessible') {
+      throw error;
+    }
+    return null;
   }
 }
 
-async function deleteEmptyDirectory(path: string): Promise<void> {
+function deletePath(path: string, deleteEntry: (path: string) => void): void {
   try {
-    await fs.rmdir(path);
+    deleteEntry(path);
   } catch (error) {
-    // ENOTDIR also means that `path` itself is a file, which must not count as deleted.
-    return (await getStat(path)) ? throwFileSystemError(error) : ignoreMissingPath(error);
+    // From rmdir, ENOTDIR can also mean that `path` itself is a file.
+    if (!['ENOENT', 'ENOTDIR'].includes(getErrno(error)) || getStat(path)) {
+      throw error;
+    }
   }
 }
 
 async function movePath(sourcePath: string, targetPath: string): Promise<void> {
   try {
-    await fs.rename(sourcePath, targetPath);
+    fs.renameSync(sourcePath, targetPath);
   } catch (error) {
     if (getErrno(error) !== 'EXDEV') {
       throw error;
     }
-    await fs.copyFile(sourcePath, targetPath);
-    await fs.unlink(sourcePath);
+    await fs.promises.copyFile(sourcePath, targetPath);
+    fs.unlinkSync(sourcePath);
   }
 }
 
 async function computeMd5(path: string): Promise<string> {
   const hash = createHash('md5');
-  for await (const block of createReadStream(path)) {
-    hash.update(block as Buffer);
+  for await (const block of readFileBlocks(path)) {
+    hash.update(block);
   }
   return hash.digest('hex');
+}
+
+function getFreeSpace(path: string): number {
+  const { bavail, bsize } = fs.statfsSync(path);
+  return bavail * bsize;
 }
 
 /** A `FileSystem` on the real disk. Symbolic links are `special`, and times are in milliseconds. */
 export function createNodeFileSystem(): FileSystem {
   return {
-    readDirectory: (path) => readDirectory(path).catch(throwFileSystemError),
-    getStat,
-    async createDirectory(path) {
-      await fs.mkdir(path, { recursive: true }).catch(throwFileSystemError);
-    },
-    deleteFile: (path) => fs.unlink(path).catch(ignoreMissingPath),
-    deleteEmptyDirectory,
-    movePath: (sourcePath, targetPath) =>
-      movePath(sourcePath, targetPath).catch(throwFileSystemError),
+    readDirectory: (path) => runOperation(() => readDirectory(path)),
+    getStat: (path) => runOperation(() => getStat(path)),
+    createDirectory: (path) => runOperation(() => void fs.mkdirSync(path, { recursive: true })),
+    deleteFile: (path) => runOperation(() => deletePath(path, fs.unlinkSync)),
+    deleteEmptyDirectory: (path) => runOperation(() => deletePath(path, fs.rmdirSync)),
+    movePath: (sourcePath, targetPath) => runOperation(() => movePath(sourcePath, targetPath)),
     copyFile: (sourcePath, targetPath) =>
-      fs.copyFile(sourcePath, targetPath).catch(throwFileSystemError),
-    readText: (path) => fs.readFile(path, 'utf8').catch(throwFileSystemError),
-    writeText: (path, text) => fs.writeFile(path, text).catch(throwFileSystemError),
-    appendText: (path, text) => fs.appendFile(path, text).catch(throwFileSystemError),
-    computeMd5: (path) => computeMd5(path).catch(throwFileSystemError),
+      runOperation(() => fs.promises.copyFile(sourcePath, targetPath)),
+    readText: (path) => runOperation(() => fs.readFileSync(path, 'utf8')),
+    writeText: (path, text) => runOperation(() => fs.writeFileSync(path, text)),
+    appendText: (path, text) => runOperation(() => fs.appendFileSync(path, text)),
+    computeMd5,
     setModifiedTime: (path, modifiedAt) =>
-      fs.utimes(path, new Date(), new Date(modifiedAt)).catch(throwFileSystemError),
-    async getFreeSpace(path) {
-      const { bavail, bsize } = await fs.statfs(path).catch(throwFileSystemError);
-      return bavail * bsize;
-    },
+      runOperation(() => fs.utimesSync(path, new Date(), new Date(modifiedAt))),
+    getFreeSpace: (path) => runOperation(() => getFreeSpace(path)),
     notifyMediaScanner: () => Promise.resolve(),
   };
 }

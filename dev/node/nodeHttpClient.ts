@@ -1,4 +1,4 @@
-import { open } from 'node:fs/promises';
+import { appendFileSync, closeSync, openSync } from 'node:fs';
 import http, { type IncomingMessage } from 'node:http';
 import https from 'node:https';
 import { Readable } from 'node:stream';
@@ -15,7 +15,7 @@ import {
   type HttpResponse,
 } from '@pairfold/domain';
 
-import { getErrno, throwFileSystemError } from './fileSystemErrors';
+import { getErrno, translateErrors } from './fileSystemErrors';
 import { getBodyLength, readBodyParts } from './requestBody';
 
 const OFFLINE_ERRNOS = ['EAI_AGAIN', 'ECONNREFUSED', 'EHOSTUNREACH', 'ENETUNREACH', 'ENOTFOUND'];
@@ -50,16 +50,16 @@ async function saveBody(
   { targetPath, onProgress }: HttpDownloadRequest,
 ): Promise<void> {
   const flags = response.statusCode === 206 ? 'a' : 'w';
-  const file = await open(targetPath, flags).catch(throwFileSystemError);
+  const descriptor = translateErrors(() => openSync(targetPath, flags));
   try {
     let byteCount = 0;
     for await (const block of response as AsyncIterable<Buffer>) {
-      await file.appendFile(block).catch(throwFileSystemError);
+      translateErrors(() => appendFileSync(descriptor, block));
       byteCount += block.length;
       onProgress?.(byteCount);
     }
   } finally {
-    await file.close();
+    closeSync(descriptor);
   }
 }
 

@@ -1,28 +1,16 @@
-import { createReadStream } from 'node:fs';
-
 import { FileSystemError, type HttpBodyPart } from '@pairfold/domain';
 
-import { throwFileSystemError } from './fileSystemErrors';
-
-const READ_BLOCK_BYTES = 256 * 1024;
+import { readFileBlocks } from './fileBlocks';
 
 async function* readFileRange(
   path: string,
   offset: number,
   length: number,
 ): AsyncGenerator<Buffer> {
-  // `end` is inclusive, and an empty range must still fail for a missing file.
-  const end = offset + Math.max(length - 1, 0);
   let remainingBytes = length;
-  try {
-    const options = { start: offset, end, highWaterMark: READ_BLOCK_BYTES };
-    for await (const block of createReadStream(path, options)) {
-      const bytes = (block as Buffer).subarray(0, remainingBytes);
-      remainingBytes -= bytes.length;
-      yield bytes;
-    }
-  } catch (error) {
-    throwFileSystemError(error);
+  for await (const block of readFileBlocks(path, offset, length)) {
+    remainingBytes -= block.length;
+    yield block;
   }
   if (remainingBytes > 0) {
     throw new FileSystemError('io_failure', `${path} ends before offset ${offset + length}`);

@@ -12,8 +12,8 @@ const TEST_TIMEOUT_MS = 600_000;
 const OPTIONS = { syncType: 'two_way_upload' };
 const SIDES = ['local', 'remote'];
 
-/** The upload has two chunks, and the download is large enough to be resumed. */
-const LARGE_FILE_BYTES = { local: 17_000_000, remote: 6_000_000 };
+/** Every size is transferred resumably, and the last takes two chunks. */
+const LARGE_FILE_SIZES = [5_100_000, 5_200_000, 5_300_000, 5_400_000, 17_000_000];
 
 /** Each side changes the directory that bears its name, and both edit `conflict.txt`. */
 function applyMixedChanges(fixture, side, roundIndex) {
@@ -23,7 +23,10 @@ function applyMixedChanges(fixture, side, roundIndex) {
   }
   files.writeFile(`${side}/single-${roundIndex}`, randomBytes(100));
   files.writeFile(`${side}/edited`, randomBytes(1000 + roundIndex));
-  files.writeFile(`${side}/large`, randomBytes(LARGE_FILE_BYTES[side] + roundIndex));
+  files.writeFile(
+    `${side}/large`,
+    randomBytes(LARGE_FILE_SIZES[roundIndex % LARGE_FILE_SIZES.length]),
+  );
   files.writeFile('conflict.txt', randomBytes(1000 + roundIndex));
   if (roundIndex >= 1) {
     const movedDirectory = `${side}/moved-${roundIndex}`;
