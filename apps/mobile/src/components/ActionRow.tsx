@@ -6,7 +6,7 @@ import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { Button, type ButtonProps } from './Button';
 import { ListRow, type ListRowProps } from './ListRow';
 
-interface ActionRowProps extends Omit<ListRowProps, 'trailing' | 'footer' | 'onPress'> {
+interface ActionRowProps extends Omit<ListRowProps, 'trailing' | 'footer' | 'onPress' | 'style'> {
   action: ButtonProps;
 }
 
@@ -14,13 +14,18 @@ interface ActionRowProps extends Omit<ListRowProps, 'trailing' | 'footer' | 'onP
 export function ActionRow({ action, ...rowProps }: ActionRowProps): ReactElement {
   const buttonProps = { variant: 'tonal', size: 'small', ...action } as const;
   return useIsCompactLayout() ? (
-    <ListRow {...rowProps} footer={<Button {...buttonProps} style={styles.footerButton} />} />
+    <ListRow
+      {...rowProps}
+      style={styles.compactRow}
+      footer={<Button {...buttonProps} style={styles.footerButton} />}
+    />
   ) : (
     <ListRow {...rowProps} trailing={<Button {...buttonProps} style={styles.trailingButton} />} />
   );
 }
 
 const styles = StyleSheet.create({
+  compactRow: { alignItems: 'flex-start', paddingTop: spacing.gap },
   footerButton: {
     alignSelf: 'flex-start',
     maxWidth: '100%',

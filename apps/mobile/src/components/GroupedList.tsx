@@ -9,6 +9,7 @@ import { SectionHeader } from './SectionHeader';
 
 export interface ListSection<Item> {
   key: string;
+  /** Omit it only in a list of one section. */
   title?: string;
   /** Shown at the end of the title's line. */
   detail?: string;
@@ -26,20 +27,20 @@ interface GroupedListProps<Item> {
 }
 
 type ListCell<Item> =
-  | { type: 'title'; section: ListSection<Item> }
+  | { type: 'title'; section: ListSection<Item>; title: string }
   | { type: 'item'; section: ListSection<Item>; item: Item; itemIndex: number };
 
-function flattenSections<Item>(sections: readonly ListSection<Item>[]): ListCell<Item>[] {
-  const nonEmptySections = sections.filter(({ items }) => items.length > 0);
-  return nonEmptySections.flatMap((section): ListCell<Item>[] => [
-    { type: 'title', section },
-    ...section.items.map((item, itemIndex) => ({
-      type: 'item' as const,
-      section,
-      item,
-      itemIndex,
-    })),
-  ]);
+function flattenSection<Item>(section: ListSection<Item>): ListCell<Item>[] {
+  const { title, items } = section;
+  const itemCells = items.map((item, itemIndex): ListCell<Item> => ({
+    type: 'item',
+    section,
+    item,
+    itemIndex,
+  }));
+  return title !== undefined && items.length > 0
+    ? [{ type: 'title', section, title }, ...itemCells]
+    : itemCells;
 }
 
 /** A virtualised list whose sections look like `RowGroup` cards. */
@@ -51,7 +52,7 @@ export function GroupedList<Item>({
   footer,
 }: GroupedListProps<Item>): ReactElement {
   const { colors } = useTheme();
-  const cells = useMemo(() => flattenSections(sections), [sections]);
+  const cells = useMemo(() => sections.flatMap(flattenSection), [sections]);
 
   function getCellKey(cell: ListCell<Item>): string {
     return cell.type === 'title'
@@ -60,11 +61,12 @@ export function GroupedList<Item>({
   }
 
   function renderCell({ item: cell }: { item: ListCell<Item> }): ReactElement {
-    const { title, detail, items } = cell.section;
+    const { detail, items } = cell.section;
     if (cell.type === 'title') {
+      const isAtTop = cell === cells[0] && !header;
       return (
-        <View style={styles.title}>
-          {title !== undefined && <SectionHeader title={title} detail={detail} />}
+        <View style={[styles.title, isAtTop && styles.topTitle]}>
+          <SectionHeader title={cell.title} detail={detail} />
         </View>
       );
     }
@@ -102,7 +104,8 @@ export function GroupedList<Item>({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.screen },
   header: { gap: spacing.gap },
-  title: { paddingVertical: spacing.gap / 2 },
+  title: { paddingTop: spacing.gap, paddingBottom: spacing.smallGap },
+  topTitle: { paddingTop: 0 },
   item: { borderLeftWidth: 1, borderRightWidth: 1, overflow: 'hidden' },
   firstItem: {
     borderTopWidth: 1,

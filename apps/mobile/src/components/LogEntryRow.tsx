@@ -50,7 +50,8 @@ export function LogEntryRow({ entry, isDayImplied = false }: LogEntryRowProps): 
   };
 
   if (relativePath === '') {
-    return <ListRow {...rowProps} title={description} />;
+    const icon = isSyncErrorCode(message) ? SYNC_ERROR_ICONS[message] : rowProps.icon;
+    return <ListRow {...rowProps} icon={icon} title={description} />;
   }
   return (
     <ListRow

@@ -1,9 +1,9 @@
+import { getErrorCode } from '@pairfold/sync-engine';
 import type { UseQueryResult } from '@tanstack/react-query';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorCode } from '../i18n/getErrorCode';
 import { ErrorState } from './ErrorState';
 import { ScrollContent } from './Screen';
 import { SkeletonRows } from './SkeletonRows';

@@ -94,7 +94,7 @@ export function createFormatters(
   return {
     formatNumber: (value) => numberFormat.format(value),
     formatPercent: (fraction) => percentFormat.format(fraction),
-    formatSize: (byteCount) => prettyBytes(byteCount, { locale }),
+    formatSize: (byteCount) => prettyBytes(byteCount, { locale, nonBreakingSpace: true }),
     formatDuration,
     formatTime,
     formatDate,

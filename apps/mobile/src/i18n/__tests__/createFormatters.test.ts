@@ -31,7 +31,7 @@ test("formatTime follows the system's 12-hour clock", () => {
 });
 
 test("formatSize uses the locale's decimal separator", () => {
-  expect(spanish.formatSize(11_400_000)).toBe('11,4 MB');
+  expect(spanish.formatSize(11_400_000)).toBe('11,4\u00A0MB');
 });
 
 test("formatDayAndTime uses the locale's date order", () => {

@@ -48,10 +48,12 @@ export function RunRow({ runs }: { runs: ItemGroup<SyncRun> }): ReactElement | n
     return (
       <ListRow
         title={t('activity.uneventful.title')}
-        subtitle={t('activity.uneventful.subtitle', { count: runs.length })}
+        subtitle={joinDetails(
+          t('activity.uneventful.subtitle', { count: runs.length }),
+          t('activity.uneventful.latest', { time: formatTime(run.startedAt) }),
+        )}
         icon={CheckCheck}
         tone="neutral"
-        value={formatTime(run.startedAt)}
       />
     );
   }

@@ -14,12 +14,15 @@ const SCALED_HEIGHT = 82;
 /** Keeps a few kilobytes visible beside a day with gigabytes. */
 const MIN_SEGMENT_HEIGHT = 4;
 const SEGMENT_GAP = 2;
+/** 75% opacity, so that the two series differ in lightness as well as in hue. */
+const DOWNLOAD_ALPHA_HEX = 'BF';
 
 /** Stacked bars of the bytes transferred each day. The tiles below them are the legend. */
 export function TransferChart({ days }: { days: DayTotals[] }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDay, formatNumber, formatSize, formatWeekday } = useFormatters();
+  const downloadColor = colors.success + DOWNLOAD_ALPHA_HEX;
   const maxDayBytes = Math.max(...days.map((day) => day.uploadedBytes + day.downloadedBytes));
 
   function renderSegment(byteCount: number, backgroundColor: string): ReactElement {
@@ -43,7 +46,7 @@ export function TransferChart({ days }: { days: DayTotals[] }): ReactElement {
         style={styles.day}
       >
         <View style={styles.bar}>
-          {downloadedBytes > 0 && renderSegment(downloadedBytes, colors.success)}
+          {downloadedBytes > 0 && renderSegment(downloadedBytes, downloadColor)}
           {uploadedBytes > 0 && renderSegment(uploadedBytes, colors.primary)}
           {uploadedBytes + downloadedBytes === 0 && renderSegment(0, colors.progressTrack)}
         </View>
@@ -71,7 +74,7 @@ export function TransferChart({ days }: { days: DayTotals[] }): ReactElement {
           {
             label: t('activity.downloaded'),
             value: formatSize(sumField(days, 'downloadedBytes')),
-            legendColor: colors.success,
+            legendColor: downloadColor,
           },
           { label: t('activity.files'), value: formatNumber(sumField(days, 'fileCount')) },
         ]}

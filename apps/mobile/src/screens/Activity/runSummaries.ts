@@ -41,9 +41,11 @@ function getCollapseKey(run: SyncRun): string {
 }
 
 /**
- * Returns one group for each row. All uneventful runs share a row, and so do the runs of one pair
- * that changed nothing and ended alike, such as a night of automatic runs without a connection.
+ * Returns one group for each row. A pair's runs that changed nothing and ended alike share a row,
+ * such as a night of runs without a connection. The last row holds all uneventful runs.
  */
 export function collapseRuns(runs: SyncRun[]): ItemGroup<SyncRun>[] {
-  return groupItems(runs, getCollapseKey).map(([, group]) => group);
+  return groupItems(runs, getCollapseKey)
+    .map(([, group]) => group)
+    .sort(([first], [second]) => Number(isUneventful(first)) - Number(isUneventful(second)));
 }

@@ -25,16 +25,16 @@ export function DeletionList({
   onOpenDirectory,
   header,
 }: DeletionListProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { formatSize } = useFormatters();
   const sections = useMemo(
     () =>
       groupItems(deletions, ({ side }) => side).map(([side, sideDeletions]) => ({
         key: side,
         title: t(`deletionReview.${side}.section`),
-        items: listDeletionEntries(sideDeletions, directoryPath),
+        items: listDeletionEntries(sideDeletions, directoryPath, i18n.language),
       })),
-    [deletions, directoryPath, t],
+    [deletions, directoryPath, i18n.language, t],
   );
 
   function renderEntry(entry: DeletionEntry): ReactElement {

@@ -1,6 +1,7 @@
 import { containsPath, getParentPath, type HeldDeletion } from '@pairfold/domain';
 
 import { groupItems, sumField, type ItemGroup } from '../../components/listAggregation';
+import { sortByName } from '../../services/directories/directoryNames';
 
 /** A held file, or a directory that stands for all held files below it. */
 export interface DeletionEntry {
@@ -30,6 +31,7 @@ function findCommonPath(deletions: ItemGroup<HeldDeletion>): string {
 export function listDeletionEntries(
   deletions: HeldDeletion[],
   directoryPath: string,
+  language: string,
 ): DeletionEntry[] {
   const prefix = directoryPath === '' ? '' : `${directoryPath}/`;
   const entries = groupItems(
@@ -45,5 +47,7 @@ export function listDeletionEntries(
       size: sumField(childDeletions, 'size'),
     };
   });
-  return entries.sort((first, second) => Number(second.isDirectory) - Number(first.isDirectory));
+  return sortByName(entries, language).sort(
+    (first, second) => Number(second.isDirectory) - Number(first.isDirectory),
+  );
 }

@@ -33,6 +33,7 @@ export function FilterFields({ control }: { control: Control<FilterValues> }): R
             <TextField
               ref={ref}
               label={t('filters.patterns.label')}
+              placeholder={t('filters.patterns.placeholder')}
               hint={t('filters.patterns.hint')}
               errorMessage={fieldState.error?.message}
               value={value}

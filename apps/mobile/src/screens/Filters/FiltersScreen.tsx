@@ -1,4 +1,5 @@
 import { DEFAULT_FILTERS } from '@pairfold/domain';
+import { useMutation } from '@tanstack/react-query';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -7,9 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { PairScreenHeader } from '../../components/PairScreenHeader';
+import { SaveFailedNotice } from '../../components/SaveFailedNotice';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { usePair } from '../../hooks/usePair';
-import { useSaveMutation } from '../../hooks/useSaveMutation';
 import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -24,13 +25,13 @@ export function FiltersScreen({ navigation, route }: RootScreenProps<'Filters'>)
   const { pairId } = route.params;
   const filters = usePair(pairId)?.filters ?? DEFAULT_FILTERS;
   const { control, formState, handleSubmit } = useForm({ defaultValues: toFilterValues(filters) });
-  const saveMutation = useSaveMutation((values: FilterValues) =>
-    pairs.updatePair(pairId, { filters: toPairFilters(values) }),
-  );
+  const saveMutation = useMutation({
+    mutationFn: (values: FilterValues) =>
+      pairs.updatePair(pairId, { filters: toPairFilters(values) }),
+    onSuccess: () => showSnackbar(t('filters.saved')),
+  });
   const isSaved = saveMutation.isSuccess;
-  const submitForm = handleSubmit((values) =>
-    saveMutation.mutate(values, { onSuccess: () => showSnackbar(t('filters.saved')) }),
-  );
+  const submitForm = handleSubmit((values) => saveMutation.mutate(values));
 
   // An effect, because DiscardGuard must render with `isSaved` before the screen can close.
   useEffect(() => {
@@ -43,12 +44,16 @@ export function FiltersScreen({ navigation, route }: RootScreenProps<'Filters'>)
     <Screen
       header={<PairScreenHeader pairId={pairId} title={t('filters.title')} />}
       footer={
-        <Button
-          label={t('common.save')}
-          isDisabled={!formState.isDirty}
-          isBusy={saveMutation.isPending}
-          onPress={() => void submitForm()}
-        />
+        <>
+          {/* The keyboard would cover a snackbar. */}
+          {saveMutation.isError && <SaveFailedNotice />}
+          <Button
+            label={t('common.save')}
+            isDisabled={!formState.isDirty}
+            isBusy={saveMutation.isPending}
+            onPress={() => void submitForm()}
+          />
+        </>
       }
     >
       <ScrollContent>

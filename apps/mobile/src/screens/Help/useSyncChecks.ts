@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import Battery from 'lucide-react-native/icons/battery';
+import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import Bell from 'lucide-react-native/icons/bell';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Timer from 'lucide-react-native/icons/timer';
@@ -139,7 +139,7 @@ export function useSyncChecks(): SyncCheck[] {
   return [
     { title: t('help.storage.title'), icon: FolderOpen, ...useStorageCheck() },
     { title: t('help.notifications.title'), icon: Bell, ...useNotificationCheck() },
-    { title: t('help.battery.title'), icon: Battery, ...useBatteryCheck() },
+    { title: t('help.battery.title'), icon: BatteryMedium, ...useBatteryCheck() },
     { title: t('help.network.title'), icon: Wifi, ...useNetworkCheck() },
     { title: t('help.autoSync.title'), icon: Timer, ...useAutoSyncCheck() },
   ];

@@ -1,4 +1,4 @@
-import { getBaseName, getParentPath, RETENTION_DAYS, type TrashEntry } from '@pairfold/domain';
+import { getBaseName, RETENTION_DAYS, type TrashEntry } from '@pairfold/domain';
 import { useMutation } from '@tanstack/react-query';
 import Info from 'lucide-react-native/icons/info';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -11,6 +11,7 @@ import { InlineButton } from '../../components/InlineButton';
 import { getDayKey, groupItems } from '../../components/listAggregation';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePairLabels } from '../../hooks/usePairLabels';
 import { useServices } from '../../hooks/useServices';
@@ -25,7 +26,8 @@ interface TrashEntryListProps {
 export function TrashEntryList({ entries, reloadEntries }: TrashEntryListProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay, formatSize } = useFormatters();
-  const { formatLocalPath } = usePairLabels();
+  const { formatLocalPath, getPairName } = usePairLabels();
+  const pairs = useAppStore('configuration', (state) => state.pairs);
   const { trash } = useServices();
   const showSnackbar = useSnackbar();
   const restoration = useMutation({
@@ -48,13 +50,15 @@ export function TrashEntryList({ entries, reloadEntries }: TrashEntryListProps):
 
   function renderEntry(entry: TrashEntry): ReactElement {
     const name = getBaseName(entry.originalPath);
+    // An entry outlives its pair.
+    const pair = pairs.find(({ id }) => id === entry.pairId);
     return (
       <ListRow
         title={name}
         isTitlePath
         subtitle={joinDetails(
           t(`recentlyDeleted.reason.${entry.reason}`),
-          getBaseName(formatLocalPath(getParentPath(entry.originalPath))),
+          pair && getPairName(pair),
           formatSize(entry.size),
         )}
         icon={getFileIcon(name)}

@@ -1,17 +1,19 @@
 import type { ConfigBackup, DriveFile } from '@pairfold/domain';
+import { getErrorCode } from '@pairfold/sync-engine';
 import { useMutation } from '@tanstack/react-query';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { GroupedList } from '../../components/GroupedList';
 import { ListRow } from '../../components/ListRow';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
-import { getErrorCode } from '../../i18n/getErrorCode';
 import { RestoreDialog } from './RestoreDialog';
 import { UnreadableBackupDialog } from './UnreadableBackupDialog';
 
@@ -26,6 +28,7 @@ export function BackupList({ files, onRestored }: BackupListProps): ReactElement
   const { formatDayAndTime, formatSize } = useFormatters();
   const { configBackup } = useServices();
   const showSnackbar = useSnackbar();
+  const isCompact = useIsCompactLayout();
   const sections = useMemo(() => [{ key: 'backups', items: files }], [files]);
   const [unreadableFileIds, setUnreadableFileIds] = useState<string[]>([]);
   const inspection = useMutation({
@@ -43,6 +46,7 @@ export function BackupList({ files, onRestored }: BackupListProps): ReactElement
 
   function renderBackup(file: DriveFile): ReactElement {
     const isUnreadable = unreadableFileIds.includes(file.id);
+    const latestBadge = file === files[0] && <Badge label={t('restore.latest')} tone="primary" />;
     return (
       <ListRow
         title={formatDayAndTime(file.modifiedTime)}
@@ -50,7 +54,8 @@ export function BackupList({ files, onRestored }: BackupListProps): ReactElement
         subtitleColor={isUnreadable ? 'error' : 'textSecondary'}
         icon={isUnreadable ? FileX : FileClock}
         tone={isUnreadable ? 'error' : 'tertiary'}
-        trailing={file === files[0] && <Badge label={t('restore.latest')} tone="primary" />}
+        trailing={!isCompact && latestBadge}
+        footer={isCompact && latestBadge && <View style={styles.badgeRow}>{latestBadge}</View>}
         hasChevron={!isUnreadable}
         isBusy={inspection.isPending && inspection.variables === file.id}
         onPress={() => inspection.mutate(file.id)}
@@ -75,3 +80,7 @@ export function BackupList({ files, onRestored }: BackupListProps): ReactElement
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  badgeRow: { flexDirection: 'row', marginTop: 4 },
+});

@@ -1,16 +1,15 @@
 import { BACKUP_DIRECTORY_NAME } from '@pairfold/domain';
+import { getErrorCode } from '@pairfold/sync-engine';
 import { useMutation } from '@tanstack/react-query';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
-import { getErrorCode } from '../../i18n/getErrorCode';
 
 export function BackupRow(): ReactElement {
   const { t } = useTranslation();
@@ -44,14 +43,7 @@ export function BackupRow(): ReactElement {
       subtitleColor={backup.isError ? 'error' : 'textSecondary'}
       icon={CloudUpload}
       tone={backup.isError ? 'error' : 'tertiary'}
-      trailing={
-        backup.isError && (
-          <AppText variant="label" color="primary">
-            {t('common.retry')}
-          </AppText>
-        )
-      }
-      hasChevron={!backup.isError}
+      hasChevron
       isBusy={backup.isPending}
       onPress={backup.mutate}
     />

@@ -1,4 +1,5 @@
 import type { FolderPair, SyncErrorCode } from '@pairfold/domain';
+import { getErrorCode } from '@pairfold/sync-engine';
 import { useQuery } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -11,11 +12,9 @@ import { ErrorState } from '../../components/ErrorState';
 import { PairScreenHeader } from '../../components/PairScreenHeader';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { SkeletonRows } from '../../components/SkeletonRows';
-import { SYNC_TYPE_APPEARANCES } from '../../components/syncAppearances';
 import { useLastRun, usePair } from '../../hooks/usePair';
 import { useServices } from '../../hooks/useServices';
 import { useSyncErrorAction } from '../../hooks/useSyncErrorAction';
-import { getErrorCode } from '../../i18n/getErrorCode';
 import type { RootScreenProps } from '../../navigation/routes';
 import { PlannedChangeList } from './PlannedChangeList';
 
@@ -57,15 +56,6 @@ export function SyncPreviewScreen({
   }
 
   function renderStatus(): ReactElement {
-    if (pair?.syncType === 'disabled') {
-      return (
-        <EmptyState
-          {...SYNC_TYPE_APPEARANCES.disabled}
-          title={t('syncPreview.disabled.title')}
-          message={t('syncPreview.disabled.message')}
-        />
-      );
-    }
     if (!pair || !preview || query.isFetching) {
       return <SkeletonRows />;
     }

@@ -21,7 +21,7 @@ export function UnsyncedFooter({ pair, items }: UnsyncedFooterProps): ReactEleme
   const condition = usePairCondition(pair);
 
   if (condition === 'disabled') {
-    return <Notice {...SYNC_TYPE_APPEARANCES.disabled} title={t('syncPreview.disabled.title')} />;
+    return <Notice {...SYNC_TYPE_APPEARANCES.disabled} message={t('unsyncedFiles.disabled')} />;
   }
   if (condition === 'waiting') {
     return <WaitingForWifiNotice />;

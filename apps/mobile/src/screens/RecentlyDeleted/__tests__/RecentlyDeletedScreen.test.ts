@@ -1,0 +1,96 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, pressControl } from '../../../__tests__/support/interactions';
+import { addConflictingPair } from '../../../__tests__/support/scenarios';
+import { addPair, createTestApp, renderApp, runSync } from '../../../__tests__/support/testApp';
+
+let app;
+
+beforeEach(async () => {
+  app = await createTestApp();
+});
+
+async function openRecentlyDeleted() {
+  await renderApp(app);
+  await pressControl('tab', 'Activity');
+  await pressButton('Recently deleted');
+}
+
+describe('after a remote deletion', () => {
+  let pair;
+
+  beforeEach(async () => {
+    pair = await addPair(app, { localFiles: { 'a.md': 'aaa', 'b.md': 'bb' }, isSynced: true });
+    app.driveStore.files.trashPath('Notes/a.md');
+    app.driveStore.files.trashPath('Notes/b.md');
+    await openRecentlyDeleted();
+    await runSync(app, pair);
+  });
+
+  test('lists the files that the run deleted while the screen was open', () => {
+    expect(screen.getByText('2 files · 5 B')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+    expect(screen.getByText('Deleted · Notes · 3 B')).toBeOnTheScreen();
+  });
+
+  test('Restore returns the file and removes its row', async () => {
+    await pressButton('Restore a.md');
+
+    expect(app.fileSystem.files.readTexts(pair.localUri)).toEqual({ 'a.md': 'aaa' });
+    expect(screen.getByText('Restored to Documents/Notes/a.md')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Restore a.md' })).not.toBeOnTheScreen();
+  });
+
+  test('the Activity tab counts the files that remain', async () => {
+    await pressButton('Restore a.md');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('1 file · kept for 30 days')).toBeOnTheScreen();
+  });
+
+  test('a failed restore is reported and keeps the row', async () => {
+    app.fileSystem.faults.readOnlyPaths = [pair.localUri];
+
+    await pressButton('Restore a.md');
+
+    expect(screen.getByText(/^Couldn’t restore a\.md/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Restore a.md' })).not.toBeBusy();
+  });
+
+  test('Empty deletes every entry after a confirmation', async () => {
+    await pressButton('Empty');
+    expect(screen.getByText(/^2 files \(5 B\) will be deleted for good/)).toBeOnTheScreen();
+    await pressButton('Empty');
+
+    expect(screen.getByRole('heading', { name: 'No deleted files' })).toBeOnTheScreen();
+    expect(await app.services.trash.listEntries()).toEqual([]);
+  });
+
+  test('cancelling Empty keeps every entry', async () => {
+    await pressButton('Empty');
+    await pressButton('Cancel');
+
+    expect(await app.services.trash.listEntries()).toHaveLength(2);
+  });
+});
+
+test('an empty trash has no Empty button', async () => {
+  await openRecentlyDeleted();
+
+  expect(screen.getByRole('heading', { name: 'No deleted files' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Empty' })).not.toBeOnTheScreen();
+});
+
+test('restoring a replaced version does not overwrite the current file', async () => {
+  const pair = await addConflictingPair(app, { syncType: 'two_way_download' });
+  await runSync(app, pair);
+  await openRecentlyDeleted();
+  expect(screen.getByText(/^Replaced · Notes/)).toBeOnTheScreen();
+
+  await pressButton('Restore Budget.txt');
+
+  const localFiles = app.fileSystem.files.readTexts(pair.localUri);
+  expect(localFiles['Budget.txt']).toBe('remote edit');
+  expect(Object.values(localFiles)).toContain('local edit');
+});
