@@ -59,7 +59,7 @@ export function isFatalError(error: unknown): boolean {
   );
 }
 
-/** Classifies an error that ended a run. */
+/** Classifies an error that ended a run, or another use of the drive. */
 export function getErrorCode(error: unknown): SyncErrorCode {
   if (error instanceof RootUnavailableError) {
     return error.code;
@@ -75,6 +75,9 @@ export function getErrorCode(error: unknown): SyncErrorCode {
   }
   if (error instanceof ForbiddenError) {
     return 'drive_forbidden';
+  }
+  if (error instanceof QuotaExceededError) {
+    return 'drive_full';
   }
   if (error instanceof LimitExceededError) {
     return error.limit === 'depth' ? 'depth_limit_exceeded' : 'item_limit_exceeded';

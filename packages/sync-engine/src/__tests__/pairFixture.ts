@@ -11,6 +11,7 @@ export const REMOTE_ROOT = 'Notes';
 export const STATE_DIRECTORY = '/data/pairs/pair-1';
 export const TRASH_DIRECTORY = '/storage/emulated/0/.pairfold/trash';
 export const CHUNK_BYTES = 1_000_000;
+export const START_TIME = new Date(2026, 2, 15, 9);
 /** The local date during every test. */
 export const TODAY = '2026-03-15';
 
@@ -18,7 +19,7 @@ const NO_CHANGES = { uploaded: 0, downloaded: 0, deleted: 0, moved: 0, changedDi
 
 beforeEach(() => {
   vi.useFakeTimers({
-    now: new Date(2026, 2, 15, 9),
+    now: START_TIME,
     toFake: ['Date', 'setTimeout', 'clearTimeout'],
   });
 });
@@ -38,6 +39,13 @@ export async function runWithTimers(promise) {
     }
     vi.advanceTimersToNextTimer();
   }
+}
+
+/** `vi.clearAllTimers` also resets the clock. */
+export function clearTimers() {
+  const now = Date.now();
+  vi.clearAllTimers();
+  vi.setSystemTime(now);
 }
 
 /** `count` files with distinct contents, named `prefix0.txt` and so on. */
@@ -64,9 +72,9 @@ function createSide(files, getRoot, deletePath) {
 }
 
 /** One pair on the fakes. Every run uses a new engine, as a new process would. */
-export function createPair(syncType = 'two_way_confirm', fileSystemOptions = {}) {
-  const fileSystem = createMemoryFileSystem(fileSystemOptions);
-  const drive = createFakeDriveStore({ fileSystem, chunkSize: CHUNK_BYTES });
+export function createPair(syncType = 'two_way_confirm', fakeOptions = {}) {
+  const fileSystem = createMemoryFileSystem(fakeOptions);
+  const drive = createFakeDriveStore({ fileSystem, chunkSize: CHUNK_BYTES, ...fakeOptions });
   fileSystem.files.createDirectory(LOCAL_ROOT);
   const pair = {
     id: 'pair-1',
@@ -122,7 +130,7 @@ export function createPair(syncType = 'two_way_confirm', fileSystemOptions = {})
         startRun(request).then(() => resolve(false));
       }),
     );
-    vi.clearAllTimers();
+    clearTimers();
     for (const { hooks } of [fileSystem, drive]) {
       delete hooks.beforeCall;
       delete hooks.afterCall;
@@ -199,8 +207,8 @@ export function createPair(syncType = 'two_way_confirm', fileSystemOptions = {})
 }
 
 /** A pair whose two sides and FileIndex hold `files`. */
-export async function createSyncedPair(syncType, files, fileSystemOptions = {}) {
-  const fixture = createPair(syncType, fileSystemOptions);
+export async function createSyncedPair(syncType, files, fakeOptions = {}) {
+  const fixture = createPair(syncType, fakeOptions);
   fixture[syncType === 'download_only' ? 'remote' : 'local'].writeFiles(files);
   expect(await fixture.runSync()).toMatchObject({ result: 'success' });
   return fixture;

@@ -10,6 +10,7 @@ import {
   checkLocalStat,
   checkLocalType,
   checkRemoteState,
+  hasLocalType,
 } from './preconditions';
 
 export async function moveItem(context: ExecutionContext, operation: MoveOperation): Promise<void> {
@@ -29,7 +30,9 @@ export async function moveItem(context: ExecutionContext, operation: MoveOperati
     }
     await moveRemoteFile(context, remote, { name: row.remoteName, parentId }, async () => {
       await checkLocalType(context, path, row.type);
-      await checkPathFree(context, sourcePath, path);
+      if (!isCaseRename(sourcePath, path) && (await hasLocalType(context, sourcePath, row.type))) {
+        throw new PreconditionError(`Local ${sourcePath} exists again`);
+      }
     });
   }
   await fileIndex.moveRow(sourcePath, row);
@@ -63,26 +66,29 @@ async function moveLocalPath(
   targetPath: string,
 ): Promise<void> {
   const { fileSystem, getAbsolutePath } = context;
-  await checkPathFree(context, targetPath, sourcePath);
+  await checkTargetFree(context, sourcePath, targetPath);
   await fileSystem.movePath(getAbsolutePath(sourcePath), getAbsolutePath(targetPath));
   await fileSystem.notifyMediaScanner(getAbsolutePath(sourcePath));
   await fileSystem.notifyMediaScanner(getAbsolutePath(targetPath));
 }
 
-/** Throws unless `freePath` is unoccupied, apart from the item that is known at `occupiedPath`. */
-async function checkPathFree(
+function isCaseRename(sourcePath: string, targetPath: string): boolean {
+  return getPathKey(sourcePath) === getPathKey(targetPath);
+}
+
+async function checkTargetFree(
   context: ExecutionContext,
-  freePath: string,
-  occupiedPath: string,
+  sourcePath: string,
+  targetPath: string,
 ): Promise<void> {
-  if (getPathKey(freePath) !== getPathKey(occupiedPath)) {
-    return checkLocalStat(context, freePath, null);
+  if (!isCaseRename(sourcePath, targetPath)) {
+    return checkLocalStat(context, targetPath, null);
   }
   // Case-insensitive storage finds the item under both spellings, so only a listing can tell.
-  const directory = context.getAbsolutePath(getParentPath(freePath));
+  const directory = context.getAbsolutePath(getParentPath(targetPath));
   const entries = await context.fileSystem.readDirectory(directory);
-  if (entries.some(({ name }) => name === getBaseName(freePath))) {
-    throw new PreconditionError(`Local ${freePath} exists, expected it to be free`);
+  if (entries.some(({ name }) => name === getBaseName(targetPath))) {
+    throw new PreconditionError(`Local ${targetPath} exists, expected it to be free`);
   }
 }
 

@@ -1,6 +1,6 @@
 import { appendValue } from '../multimap';
 import { getPathKey, listAncestorPaths } from '../names/pathKey';
-import { getSubject, type Operation } from '../plan/syncPlan';
+import { getSubject, type MoveOperation, type Operation } from '../plan/syncPlan';
 import { visitEach, type Sliced } from '../scheduling/timeSlices';
 import {
   isLargeTransfer,
@@ -53,9 +53,9 @@ function getPosition(operation: Operation): [Phase, number] {
   }
 }
 
-/** Orders directory moves first, one at a time, and then everything else by phase. */
+/** Orders structural moves first, one at a time, and then everything else by phase. */
 export function* orderOperations(operations: Operation[]): Sliced<Batch[]> {
-  const leadingOperations = yield* orderDirectoryMoves(operations);
+  const leadingOperations = yield* orderStructuralMoves(operations);
   const batches = [...leadingOperations].map((operation) => ({
     operations: [operation],
     concurrency: 1,
@@ -82,13 +82,16 @@ export function* orderOperations(operations: Operation[]): Sliced<Batch[]> {
   return batches;
 }
 
-/** The directory moves in the order planned, each after the operations on its target's ancestors. */
-function* orderDirectoryMoves(operations: Operation[]): Sliced<Set<Operation>> {
-  const moves: Operation[] = [];
+/**
+ * A move is structural when it moves a directory, or vacates the path of a new one. Returns those
+ * moves in the order planned, each after the operations on the ancestors of its target.
+ */
+function* orderStructuralMoves(operations: Operation[]): Sliced<Set<Operation>> {
+  const moves: MoveOperation[] = [];
   const directoryOperations = new Map<string, Operation[]>();
   yield* visitEach(operations, (operation) => {
     const { isDirectory } = getSubject(operation);
-    if (isDirectory && operation.type === 'move') {
+    if (operation.type === 'move') {
       moves.push(operation);
     } else if (isDirectory || operation.type === 'drop_row') {
       appendValue(directoryOperations, getPathKey(operation.path), operation);
@@ -97,6 +100,9 @@ function* orderDirectoryMoves(operations: Operation[]): Sliced<Set<Operation>> {
 
   const orderedOperations = new Set<Operation>();
   yield* visitEach(moves, (move) => {
+    if (move.row.type === 'file' && !directoryOperations.has(getPathKey(move.sourcePath))) {
+      return;
+    }
     listAncestorPaths(getPathKey(move.path))
       .flatMap((key) => directoryOperations.get(key) ?? [])
       .forEach((operation) => orderedOperations.add(operation));

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-import type { EpochMs, SyncSide } from '@pairfold/domain';
+import { countUtf8Bytes, type EpochMs, type SyncSide } from '@pairfold/domain';
 
 const MAX_NAME_BYTES = 255;
 const MAX_BYTES_PER_CODE_UNIT = 3;
@@ -30,7 +30,7 @@ export function toStorableName(name: string): string {
 export function isNameTooLong(name: string): boolean {
   return (
     name.length * MAX_BYTES_PER_CODE_UNIT > MAX_NAME_BYTES &&
-    new TextEncoder().encode(toStorableName(name)).length > MAX_NAME_BYTES
+    countUtf8Bytes(toStorableName(name)) > MAX_NAME_BYTES
   );
 }
 

@@ -19,10 +19,17 @@ export interface MoveCandidates {
   targets: PathNode[];
 }
 
-/** True for an indexed path that is vacated on `movedSide` and still occupied on the other. */
+/**
+ * True for an indexed path that is vacated on `movedSide` and still occupied on the other. A file
+ * in place of a directory, or the reverse, is a different item, so that path counts as vacated.
+ */
 export function isMoveSource(node: PathNode, movedSide: SyncSide): boolean {
   const { row } = node;
-  return row !== null && !node[movedSide] && node[getOtherSide(movedSide)]?.type === row.type;
+  return (
+    row !== null &&
+    node[movedSide]?.type !== row.type &&
+    node[getOtherSide(movedSide)]?.type === row.type
+  );
 }
 
 /** True for an unindexed path that is occupied on `movedSide` and free on the other. */
@@ -109,7 +116,7 @@ export function* matchLocalDirectories({ sources, targets }: MoveCandidates): Sl
 
 /** Null for a directory, and for a local file that was not hashed. */
 function getContentKey({ local, row }: PathNode): string | null {
-  const file = local ?? row;
+  const file = row ?? local;
   return file?.md5 ? `${file.size}:${file.md5}` : null;
 }
 

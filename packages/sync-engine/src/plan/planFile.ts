@@ -1,4 +1,4 @@
-import type { Conflict, ConflictChoice, SyncSide } from '@pairfold/domain';
+import { isTwoWay, type Conflict, type ConflictChoice, type SyncSide } from '@pairfold/domain';
 
 import { toStorableName } from '../names/localName';
 import { getPathKey } from '../names/pathKey';
@@ -16,13 +16,16 @@ import {
 
 /** Turns the decision table's action for one file into operations. */
 export function planFile(planner: Planner, node: PathNode): Presence {
-  switch (decideFileAction(node, planner.input.syncType)) {
+  const { syncType } = planner.input;
+  // A one-way type overwrites only what it has written, which an assumed row does not prove.
+  const keepsTarget = !isTwoWay(syncType) && node.row?.isAssumed;
+  switch (decideFileAction(node, syncType)) {
     case 'nothing':
       return getCurrentPresence(node);
     case 'upload':
-      return planUpload(planner, node);
+      return keepsTarget ? planKeepBoth(planner, node, 'remote') : planUpload(planner, node);
     case 'download':
-      return planDownload(planner, node);
+      return keepsTarget ? planKeepBoth(planner, node, 'local') : planDownload(planner, node);
     case 'index_only':
       return planIndexUpdate(planner, node);
     case 'conflict':

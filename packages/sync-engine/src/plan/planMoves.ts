@@ -50,7 +50,7 @@ function* collectCandidates(plan: SyncPlan, root: PathNode): Sliced<CandidatesBy
     remote: { sources: [], targets: [] },
   };
   yield* visitEach(walkSyncableNodes(root), (node) => {
-    if (node.local && node.remote) {
+    if (node.local?.type === node.remote?.type) {
       planCaseRename(plan, node);
       return;
     }

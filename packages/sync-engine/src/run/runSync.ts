@@ -1,4 +1,4 @@
-import { CancelledError, type PairReport, type SyncRun } from '@pairfold/domain';
+import { CancelledError, createSyncRun, type PairReport, type SyncRun } from '@pairfold/domain';
 
 import { executePlan } from '../execute/executePlan';
 import { ProgressTracker } from '../execute/progressTracker';
@@ -24,7 +24,7 @@ export async function runSync(
   stores: PairStores,
   request: SyncRequest,
 ): Promise<SyncRun> {
-  const run = createRun(request);
+  const run = createSyncRun(request.runId, request.pair.id, request.trigger);
   const recorder = new RunRecorder(run, stores.log);
   try {
     if (request.pair.syncType !== 'disabled') {
@@ -43,28 +43,8 @@ export async function runSync(
     }
   }
   await stores.log.flushEntries();
-  return { ...run, endedAt: new Date().toISOString() };
-}
-
-function createRun({ runId, pair, trigger }: SyncRequest): SyncRun {
-  return {
-    id: runId,
-    pairId: pair.id,
-    trigger,
-    startedAt: new Date().toISOString(),
-    endedAt: null,
-    uploaded: 0,
-    downloaded: 0,
-    deleted: 0,
-    moved: 0,
-    changedDirectories: 0,
-    conflicts: 0,
-    failed: 0,
-    uploadedBytes: 0,
-    downloadedBytes: 0,
-    result: 'success',
-    errorCode: null,
-  };
+  const result = run.result === 'running' ? 'success' : run.result;
+  return { ...run, result, endedAt: new Date().toISOString() };
 }
 
 class SyncRunner {

@@ -47,8 +47,8 @@ function* selectFilesToHash(trees: SyncTrees, detectsMoves: boolean): Sliced<Loc
 
   yield* visitEach(walkSyncableNodes(yield* mergeTrees(trees)), ({ local, remote, row }) => {
     if (row?.type === 'directory') {
-      isDirectoryVacated ||= !local || !remote;
-    } else if (row && !local) {
+      isDirectoryVacated ||= local?.type !== 'directory' || remote?.type !== 'directory';
+    } else if (row && local?.type !== 'file') {
       vacatedSizes.add(row.size);
     }
     if (local?.type !== 'file' || local.md5 !== null) {
@@ -56,7 +56,7 @@ function* selectFilesToHash(trees: SyncTrees, detectsMoves: boolean): Sliced<Loc
     }
     if (!row && !remote) {
       newFiles.push(local);
-    } else if (!row || local.size === row.size || remote?.md5 !== row.md5) {
+    } else if (row?.type !== 'file' || local.size === row.size || remote?.md5 !== row.md5) {
       selectedFiles.push(local);
     }
   });

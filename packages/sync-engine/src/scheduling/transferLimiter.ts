@@ -10,9 +10,9 @@ export const MAX_LARGE_TRANSFERS = 3;
 const MIN_INTERVAL_MS = 10;
 const INITIAL_INTERVAL_MS = 100;
 const MAX_INTERVAL_MS = 1000;
-/** With these factors the request rate settles a little above the rate that the drive allows. */
-const SLOWDOWN_FACTOR = 1.3;
-const RECOVERY_FACTOR = 0.92;
+/** The request rate settles at about twice the allowed rate, which leaves little of that unused. */
+const SLOWDOWN_FACTOR = 1.15;
+const RECOVERY_FACTOR = 0.85;
 const FULL_RECOVERY_MS = 60_000;
 
 export function isLargeTransfer(size: number): boolean {
