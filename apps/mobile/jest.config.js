@@ -5,6 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   '@?firebase',
   '@notifee',
   '@react-navigation',
+  '@remix-run',
   '@shopify/flash-list',
   'lucide-react-native',
   'p-limit',
