@@ -154,6 +154,15 @@ describe('with a lagging feed', () => {
     await fixture.expectConverged({ 'a.txt': 'a', 'd/new.txt': 'new' });
   });
 
+  test('a local deletion does not reach a directory that has left the root', async () => {
+    const fixture = await createLaggingPair();
+    fixture.drive.files.movePath(`${REMOTE_ROOT}/d`, 'Archive');
+    fixture.local.deletePaths('d');
+
+    expect(await fixture.runSync()).toMatchObject({ result: 'success' });
+    expect(fixture.drive.files.readTexts('Archive')).toEqual({ 'sub/b.txt': 'b' });
+  });
+
   test('a new file is not uploaded into a trashed directory', async () => {
     const fixture = await createLaggingPair();
     fixture.remote.deletePaths('d');

@@ -67,6 +67,8 @@ async function trashRemoteItem(
   { path, row, resolution }: DeleteOperation,
   remote: DriveFile,
 ): Promise<void> {
+  // The feed may not yet have reported that a directory above the item has left the root.
+  await context.rootMembership.checkInsideRoot(remote.parentId ?? remote.id);
   if (resolution) {
     // The edit that lost to the deletion has never been on this device.
     await checkTransferAllowed(context);

@@ -37,8 +37,12 @@ export function* assignLocalNames(
     if (row && getNameKey(getBaseName(row.path)) === key) {
       return 0;
     }
-    const local = parent.children?.get(key)?.local;
-    return local?.type === file.type && local.md5 === file.md5 ? 1 : 2;
+    if (file.type === 'directory') {
+      // A directory has no MD5, but a local one with its suffix shows that it had no plain name.
+      const suffixedKey = getNameKey(addIdSuffix(file, () => false));
+      return parent.children?.get(suffixedKey)?.local ? 3 : 2;
+    }
+    return parent.children?.get(key)?.local?.md5 === file.md5 ? 1 : 2;
   }
 
   // An indexed file keeps its local name for as long as it keeps its name on the drive.
@@ -74,7 +78,10 @@ export function* assignLocalNames(
   });
 
   yield* visitEach(suffixedFiles, (file) => {
-    const name = findFreeName(file, file.id.slice(-ID_SUFFIX_LENGTH), isTaken);
-    attachFile(file, toStorableName(name));
+    attachFile(file, addIdSuffix(file, isTaken));
   });
+}
+
+function addIdSuffix(file: DriveFile, isTaken: (name: string) => boolean): string {
+  return toStorableName(findFreeName(file, file.id.slice(-ID_SUFFIX_LENGTH), isTaken));
 }

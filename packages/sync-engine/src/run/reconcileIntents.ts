@@ -67,20 +67,18 @@ function recoverUploadRow(
   { row, replacedMd5 }: UploadIntent,
   remote: DriveFile | null,
 ): IndexRow | null {
-  if (!remote || row.md5 === null) {
+  if (!remote || row.md5 === null || remote.md5 === replacedMd5) {
     return null;
   }
   if (remote.md5 === row.md5) {
     return { ...row, remoteModifiedAt: remote.modifiedTime };
   }
-  if (replacedMd5 !== null) {
-    return null;
+  if (remote.modifiedTime === row.remoteModifiedAt && remote.size < row.size) {
+    // A shorter file with the modified time that we sent is our own truncated write.
+    return { ...row, md5: remote.md5, size: remote.size, localModifiedAt: null, isAssumed: true };
   }
-  // The ID is one that we generated, so the create took effect: it was cut short, or edited since.
-  const wasCutShort = remote.modifiedTime === row.remoteModifiedAt && remote.size < row.size;
-  return wasCutShort
-    ? { ...row, md5: remote.md5, size: remote.size, localModifiedAt: null, isAssumed: true }
-    : { ...row, isAssumed: true };
+  // A file with an ID that we generated is our create, edited since. An update leaves no such trace.
+  return replacedMd5 === null ? { ...row, isAssumed: true } : null;
 }
 
 async function recoverDownloadRow(

@@ -3,7 +3,7 @@ import { joinPath, type DirectoryEntry, type FileSystem } from '@pairfold/domain
 const FORMAT_VERSION = 1;
 
 /** Bounds the time for which one `JSON.parse` or `JSON.stringify` blocks the UI. */
-export const MAX_SEGMENT_ITEMS = 2000;
+export const MAX_SEGMENT_ITEMS = 1000;
 
 export function serializeVersioned(value: object): string {
   return JSON.stringify({ version: FORMAT_VERSION, ...value });
