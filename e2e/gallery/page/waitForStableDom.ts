@@ -2,6 +2,20 @@ const STABLE_FRAME_COUNT = 8;
 const MAX_FRAME_COUNT = 120;
 
 /**
+ * Layout and media query events arrive with a rendered frame. Playwright's clock replaces
+ * `requestAnimationFrame` with a timer, but a new `ResizeObserver` still waits for a real frame.
+ */
+function waitForRenderedFrame(): Promise<void> {
+  return new Promise((resolve) => {
+    const observer = new ResizeObserver(() => {
+      observer.disconnect();
+      setTimeout(resolve);
+    });
+    observer.observe(document.body);
+  });
+}
+
+/**
  * Resolves when the DOM has not changed for `STABLE_FRAME_COUNT` frames, or after
  * `MAX_FRAME_COUNT` frames of an endless animation. Frames, unlike durations, stretch under load.
  */
@@ -17,7 +31,7 @@ export async function waitForStableDom(): Promise<void> {
     characterData: true,
   });
   for (let index = 0; index < MAX_FRAME_COUNT && stableFrameCount < STABLE_FRAME_COUNT; index++) {
-    await new Promise(requestAnimationFrame);
+    await waitForRenderedFrame();
     stableFrameCount += 1;
   }
   observer.disconnect();

@@ -1,6 +1,7 @@
 import { MINUTES_PER_DAY, type SampleEnvironment } from './sampleEnvironment';
 import type { SampleFiles } from './sampleFiles';
 import type { SamplePairs } from './samplePairs';
+import { waitUntil } from './waitUntil';
 
 const CONFLICT_PATHS = ['Home/Budget.xlsx', 'Ideas.md', 'Reading list.md', 'Trip plan.md'];
 
@@ -65,9 +66,7 @@ export function createSampleRuns(
     await services.sync.syncPair(pairId);
     services.decisions.answerConflict('keep_both', false);
     // `answerConflict` queues the follow-up run and does not return its promise.
-    while (sample.getPair('Notes').status !== 'idle') {
-      await new Promise(requestAnimationFrame);
-    }
+    await waitUntil(() => sample.getPair('Notes').status === 'idle');
   }
 
   return {

@@ -1,0 +1,5 @@
+export async function waitUntil(isConditionMet: () => boolean): Promise<void> {
+  while (!isConditionMet()) {
+    await new Promise(requestAnimationFrame);
+  }
+}
