@@ -14,6 +14,16 @@ defineScene('sync-preview-loading', {
   expectedText: 'Preview next sync',
 });
 
+defineScene('sync-preview-during-run', {
+  setUp: async ({ sample, services, fakes, waitForever }) => {
+    await sample.addPairs();
+    fakes.driveStore.hooks.beforeCall = waitForever;
+    void services.sync.syncPair(sample.getPair('Notes').id);
+  },
+  runSteps: openPreview,
+  expectedText: 'The preview appears when this sync ends.',
+});
+
 defineScene('sync-preview-nothing-to-do', {
   setUp: ({ sample }) => sample.createSyncedPairs(),
   runSteps: openPreview,

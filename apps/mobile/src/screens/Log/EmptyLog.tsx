@@ -26,7 +26,7 @@ export function NoErrorsState({ onShowAll }: { onShowAll: () => void }): ReactEl
       tone="success"
       title={t('log.noErrors.title')}
       message={t('log.noErrors.message')}
-      action={{ label: t('log.noErrors.action'), variant: 'tonal', onPress: onShowAll }}
+      action={{ label: t('log.noErrors.action'), variant: 'outlined', onPress: onShowAll }}
     />
   );
 }

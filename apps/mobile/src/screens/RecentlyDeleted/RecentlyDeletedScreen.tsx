@@ -1,4 +1,4 @@
-import { RETENTION_DAYS } from '@pairfold/domain';
+import { RETENTION_DAYS, type TrashEntry } from '@pairfold/domain';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
@@ -26,9 +26,12 @@ export function RecentlyDeletedScreen({
   const query = useTrashEntries();
   const entries = query.data ?? [];
   const hasEntries = entries.length > 0;
-  const totals = { count: entries.length, size: formatSize(sumField(entries, 'size')) };
   // A snapshot, so that the dialog does not read "0 files" while it closes.
-  const [dialogTotals, setDialogTotals] = useState<typeof totals | null>(null);
+  const [dialogEntries, setDialogEntries] = useState<TrashEntry[] | null>(null);
+
+  function formatTotals(trashEntries: TrashEntry[]): { count: number; size: string } {
+    return { count: trashEntries.length, size: formatSize(sumField(trashEntries, 'size')) };
+  }
 
   function renderContent(): ReactElement {
     if (!query.data) {
@@ -54,7 +57,7 @@ export function RecentlyDeletedScreen({
       header={
         <ScreenHeader
           title={t('recentlyDeleted.title')}
-          subtitle={hasEntries ? t('recentlyDeleted.summary', totals) : undefined}
+          subtitle={hasEntries ? t('recentlyDeleted.summary', formatTotals(entries)) : undefined}
           onBack={() => navigation.goBack()}
           action={
             hasEntries && (
@@ -62,7 +65,7 @@ export function RecentlyDeletedScreen({
                 label={t('recentlyDeleted.deleteAll.action')}
                 compactIcon={Trash2}
                 tone="error"
-                onPress={() => setDialogTotals(totals)}
+                onPress={() => setDialogEntries(entries)}
               />
             )
           }
@@ -70,16 +73,16 @@ export function RecentlyDeletedScreen({
       }
     >
       {renderContent()}
-      {dialogTotals && (
+      {dialogEntries && (
         <MutationDialog
           title={t('recentlyDeleted.deleteAll.title')}
           icon={Trash2}
           tone="error"
-          message={t('recentlyDeleted.deleteAll.message', dialogTotals)}
+          message={t('recentlyDeleted.deleteAll.message', formatTotals(dialogEntries))}
           confirmLabel={t('recentlyDeleted.deleteAll.action')}
           failureMessage={t('recentlyDeleted.deleteAll.failed')}
           mutationFn={() => trash.deleteAllEntries().finally(() => void query.refetch())}
-          onClosed={() => setDialogTotals(null)}
+          onClosed={() => setDialogEntries(null)}
         />
       )}
     </Screen>

@@ -56,6 +56,16 @@ export function SyncPreviewScreen({
   }
 
   function renderStatus(): ReactElement {
+    // The engine plans a preview only after the pair's current run.
+    if (pair?.status === 'syncing') {
+      return (
+        <EmptyState
+          icon={RefreshCw}
+          title={t('pair.result.running')}
+          message={t('syncPreview.waitingForRun')}
+        />
+      );
+    }
     if (!pair || !preview || query.isFetching) {
       return <SkeletonRows />;
     }
@@ -68,7 +78,11 @@ export function SyncPreviewScreen({
         tone="success"
         title={t('syncPreview.empty.title')}
         message={t('syncPreview.empty.message')}
-        action={{ label: t('syncPreview.empty.action'), variant: 'tonal', onPress: reloadPreview }}
+        action={{
+          label: t('syncPreview.empty.action'),
+          variant: 'outlined',
+          onPress: reloadPreview,
+        }}
       />
     );
   }

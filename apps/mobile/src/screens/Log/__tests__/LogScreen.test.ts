@@ -2,6 +2,7 @@ import { ForbiddenError } from '@pairfold/domain';
 import { screen } from '@testing-library/react-native';
 
 import {
+  flushTimers,
   longPressButton,
   pressButton,
   pressControl,
@@ -53,6 +54,19 @@ test('a run that ends while the log is open adds its entries', async () => {
 
   expect(screen.getByText('Success · Manual')).toBeOnTheScreen();
   expect(screen.getAllByText('Uploaded · 7 B')).toHaveLength(3);
+});
+
+test('Pair Detail shows the entries of a run that is still in progress', async () => {
+  app.driveStore.hooks.beforeCall = ({ name }) => name === 'IMG_3.jpg' && new Promise(() => {});
+  await renderApp(app);
+  await pressButton('Camera');
+  app.driveStore.faults.latencyMs = 1000;
+
+  await pressButton('Sync now');
+  await flushTimers(20_000);
+
+  expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
+  expect(screen.getAllByText('Uploaded · 7 B')).toHaveLength(2);
 });
 
 test('"Errors only" hides every other entry', async () => {

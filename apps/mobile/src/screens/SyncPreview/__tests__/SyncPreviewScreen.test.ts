@@ -34,6 +34,16 @@ test('shows a loading state until the plan is ready', async () => {
   expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
 
+test('explains that it waits for a run in progress', async () => {
+  const pair = await addPair(app);
+  app.driveStore.faults.latencyMs = 60_000;
+  await actAndFlush(() => app.services.sync.syncPair(pair.id));
+
+  await openPreview();
+
+  expect(screen.getByText('The preview appears when this sync ends.')).toBeOnTheScreen();
+});
+
 test('lists the changes by kind with their sizes', async () => {
   await addPair(app, {
     localFiles: { 'a.jpg': generateContent(2e6, 'a'), 'b.jpg': generateContent(1e6, 'b') },
@@ -43,7 +53,7 @@ test('lists the changes by kind with their sizes', async () => {
   await openPreview();
 
   const texts = screen.getAllByText(/^To |items? ·/).map(({ props }) => props.children);
-  expect(texts).toEqual(['To upload', '2 items · 3 MB', 'To download', '1 item · 40 kB']);
+  expect(texts).toEqual(['To upload', '2 items · 3\u00A0MB', 'To download', '1 item · 40\u00A0kB']);
   expect(screen.getByLabelText('Upload: 3 MB')).toBeOnTheScreen();
   expect(screen.getByText('c.pdf')).toBeOnTheScreen();
 });
