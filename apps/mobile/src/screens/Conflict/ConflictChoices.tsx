@@ -13,13 +13,19 @@ import { useTheme } from '../../hooks/useTheme';
 
 interface ConflictChoicesProps {
   conflict: Conflict;
+  isDisabled: boolean;
   onChoose: (choice: ConflictChoice) => void;
 }
 
 /** Keeping a side on which the file was deleted deletes the other copy, and its row says so. */
-export function ConflictChoices({ conflict, onChoose }: ConflictChoicesProps): ReactElement {
+export function ConflictChoices({
+  conflict,
+  isDisabled,
+  onChoose,
+}: ConflictChoicesProps): ReactElement {
   const { t } = useTranslation();
-  const rowStyle = [styles.row, { borderColor: useTheme().colors.outline }];
+  const { colors } = useTheme();
+  const rowProps = { disabled: isDisabled, style: [styles.row, { borderColor: colors.outline }] };
   const { local, remote, remoteCopyName } = conflict;
   return (
     <View style={styles.choices}>
@@ -30,7 +36,7 @@ export function ConflictChoices({ conflict, onChoose }: ConflictChoicesProps): R
           title={t('conflict.keepBoth.title')}
           subtitle={t('conflict.keepBoth.effect', { name: remoteCopyName })}
           onPress={() => onChoose('keep_both')}
-          style={rowStyle}
+          {...rowProps}
         />
       )}
       <ListRow
@@ -39,7 +45,7 @@ export function ConflictChoices({ conflict, onChoose }: ConflictChoicesProps): R
         title={t('conflict.keepLocal.title')}
         subtitle={t(`conflict.keepLocal.${local ? 'effect' : 'deletionEffect'}`)}
         onPress={() => onChoose('keep_local')}
-        style={rowStyle}
+        {...rowProps}
       />
       <ListRow
         icon={remote ? ArrowDown : Trash2}
@@ -47,7 +53,7 @@ export function ConflictChoices({ conflict, onChoose }: ConflictChoicesProps): R
         title={t('conflict.keepRemote.title')}
         subtitle={t(`conflict.keepRemote.${remote ? 'effect' : 'deletionEffect'}`)}
         onPress={() => onChoose('keep_remote')}
-        style={rowStyle}
+        {...rowProps}
       />
     </View>
   );

@@ -17,6 +17,10 @@ import { useServices } from '../../hooks/useServices';
 import { Checkbox } from './Checkbox';
 import { ConflictChoices } from './ConflictChoices';
 import { ConflictVersions } from './ConflictVersions';
+import { useCooldown } from './useCooldown';
+
+/** Longer than a double tap, whose second press would answer a conflict that nobody has seen. */
+const ANSWER_COOLDOWN_MS = 400;
 
 /** Mounted once above all screens, and open while the prompt store holds a conflict. */
 export function ConflictSheet(): ReactElement | null {
@@ -27,6 +31,7 @@ export function ConflictSheet(): ReactElement | null {
   const prompt = useLastDefined(activePrompt);
   const pair = usePair(prompt?.pairId);
   const [appliesToAll, setAppliesToAll] = useState(false);
+  const { isCoolingDown, startCooldown } = useCooldown(ANSWER_COOLDOWN_MS);
   if (prompt === null) {
     return null;
   }
@@ -35,9 +40,10 @@ export function ConflictSheet(): ReactElement | null {
   const { relativePath, local, remote } = conflict;
   const position = t('common.ratio', { value: conflictIndex + 1, total: conflictCount });
 
-  // Another pair's conflicts can follow at once, and must not inherit the checkbox.
   function submitChoice(choice: ConflictChoice): void {
     decisions.answerConflict(choice, appliesToAll);
+    startCooldown();
+    // Another pair's conflicts can follow at once, and must not inherit the checkbox.
     setAppliesToAll(false);
   }
 
@@ -63,6 +69,7 @@ export function ConflictSheet(): ReactElement | null {
             label={t('conflict.skip')}
             variant="tonal"
             tone="neutral"
+            isDisabled={isCoolingDown}
             onPress={() => submitChoice('skip')}
           />
         </View>
@@ -75,7 +82,7 @@ export function ConflictSheet(): ReactElement | null {
         subtitle={joinPath(pair ? getPairName(pair) : '', getParentPath(relativePath))}
       />
       <ConflictVersions local={local} remote={remote} />
-      <ConflictChoices conflict={conflict} onChoose={submitChoice} />
+      <ConflictChoices conflict={conflict} isDisabled={isCoolingDown} onChoose={submitChoice} />
     </BottomSheet>
   );
 }

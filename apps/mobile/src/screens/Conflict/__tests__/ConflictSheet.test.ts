@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
+  actAndFlush,
+  flushTimers,
   pressButton,
   pressControl,
   pressHardwareBack,
@@ -70,6 +72,16 @@ test('several conflicts are asked one after another', async () => {
   expect(readBothSides(app).local).toEqual({ 'a.md': 'local edit', 'b.md': 'remote edit' });
 });
 
+test('a double tap answers only one conflict', async () => {
+  await openConflicts(['a.md', 'b.md', 'c.md']);
+
+  fireEvent(screen.getByRole('button', { name: 'Keep local' }), 'click');
+  await flushTimers(200);
+  await pressButton('Keep local');
+
+  expect(screen.getByText('2 of 3')).toBeOnTheScreen();
+});
+
 test('"Apply to all in this run" answers the remaining conflicts', async () => {
   const app = await openConflicts(['a.md', 'b.md', 'c.md']);
   await pressButton('Keep local');
@@ -102,4 +114,12 @@ test('a file deleted on one side shows "Deleted" and has no "Keep both"', async 
     /Deletes it from this phone/,
   );
   expect(screen.queryByRole('button', { name: 'Keep both' })).not.toBeOnTheScreen();
+});
+
+test('a forced sign-out closes the sheet', async () => {
+  const app = await openConflicts(['a.md']);
+
+  await actAndFlush(() => app.authClient.setSignedInAccountId(null));
+
+  expect(screen.queryByRole('button', { name: 'Keep local' })).not.toBeOnTheScreen();
 });
