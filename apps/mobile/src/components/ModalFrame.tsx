@@ -86,11 +86,15 @@ export function ModalFrame({
           {isSheet && (
             <SheetHandle dragOffset={dragOffset} durationMs={durationMs} onDismiss={onDismiss} />
           )}
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            style={styles.scrollArea}
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+          >
             <ModalHeader {...headerProps} />
             {children}
           </ScrollView>
-          {footer && <View style={styles.content}>{footer}</View>}
+          {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -109,5 +113,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.smallGap,
     borderRadius: radius.dialog,
   },
-  content: { gap: spacing.gap, paddingHorizontal: spacing.screen, paddingBottom: spacing.gap },
+  scrollArea: { flexGrow: 0, marginBottom: spacing.gap },
+  content: { gap: spacing.gap, paddingHorizontal: spacing.screen },
+  footer: { paddingBottom: spacing.gap },
 });

@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
   },
   path: { flex: 1, flexDirection: 'row', gap: 4 },
   ancestors: { flexShrink: 1 },
-  currentName: { maxWidth: '100%', fontWeight: '700' },
+  currentName: { flexShrink: 0, maxWidth: '100%', fontWeight: '700' },
   nestedName: { maxWidth: '65%' },
 });

@@ -53,7 +53,9 @@ export function AccountScreen(): ReactElement {
             </AppText>
           )}
         </View>
-        {notice ? <AccountNotice notice={notice} /> : <FeatureList />}
+        <View style={!isCompact && styles.details}>
+          {notice ? <AccountNotice notice={notice} /> : <FeatureList />}
+        </View>
       </ScrollContent>
     </Screen>
   );
@@ -69,5 +71,7 @@ const styles = StyleSheet.create({
   },
   appName: { marginTop: spacing.smallGap },
   tagline: { maxWidth: 300, fontSize: 16, lineHeight: 23, textAlign: 'center' },
+  // The height of the feature list, so that a notice does not move the logo.
+  details: { justifyContent: 'flex-end', minHeight: 178 },
   hint: { textAlign: 'center' },
 });

@@ -78,7 +78,7 @@ function LastSyncTime({ timestamp }: { timestamp: IsoDateTime }): ReactElement {
   const { formatAge } = useFormatters();
   useMinuteTick();
   return (
-    <AppText variant="caption" color="textSecondary" style={styles.time}>
+    <AppText variant="caption" color="textSecondary">
       {formatAge(timestamp)}
     </AppText>
   );
@@ -114,9 +114,9 @@ export function PairStatusLine({ pair }: { pair: FolderPair }): ReactElement {
 const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.gap,
+    columnGap: spacing.gap,
   },
-  time: { maxWidth: '40%', textAlign: 'right' },
 });

@@ -65,9 +65,16 @@ export function SyncTypeSheet({
   });
   const changesToTwoWay = editedPair && !isTwoWay(editedPair.syncType) && isTwoWay(selectedType);
 
+  function dismissUnlessSaving(): void {
+    if (!saving.isPending) {
+      closeModal();
+    }
+  }
+
   return (
     <BottomSheet
       {...modalProps}
+      onDismiss={dismissUnlessSaving}
       title={t('syncType.title')}
       subtitle={describeLocations(locations)}
       footer={
@@ -79,7 +86,7 @@ export function SyncTypeSheet({
               variant="tonal"
               tone="neutral"
               isDisabled={saving.isPending}
-              onPress={modalProps.onDismiss}
+              onPress={dismissUnlessSaving}
             />
             <Button
               label={t('common.save')}

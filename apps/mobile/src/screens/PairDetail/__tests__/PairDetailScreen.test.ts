@@ -34,6 +34,18 @@ test('"Sync now" updates the figures, the time and the log', async () => {
   expect(screen.getByText('IMG_1.jpg')).toBeOnTheScreen();
 });
 
+test('Retry loads the newest 50 log entries after a failed read', async () => {
+  const app = await openCameraDetail(async (testApp) => {
+    await addCameraPair(testApp, { isSynced: true });
+    jest.spyOn(testApp.services.pairs, 'readLog').mockRejectedValueOnce(new Error('Read failed'));
+  });
+
+  await pressButton('Retry');
+
+  expect(app.services.pairs.readLog).toHaveBeenLastCalledWith(expect.any(String), { limit: 50 });
+  expect(screen.getByText('IMG_1.jpg')).toBeOnTheScreen();
+});
+
 test('a running pair shows its progress until it is stopped', async () => {
   await openCameraDetail(addSlowCameraPair);
   await pressButton('Sync now');

@@ -1,3 +1,4 @@
+import { PRIMARY_STORAGE_PATH, SD_CARD_PATH } from '@pairfold/dev/fakes/fakeStorageAccess';
 import { ForbiddenError } from '@pairfold/domain';
 import { screen, within } from '@testing-library/react-native';
 
@@ -40,6 +41,16 @@ test('a new pair shows both paths, and that it has not synced', async () => {
   expect(findCardText('Camera', 'DCIM/Camera')).toBeOnTheScreen();
   expect(findCardText('Camera', 'Phone Camera')).toBeOnTheScreen();
   expect(findCardText('Camera', 'Not synced yet')).toBeOnTheScreen();
+});
+
+test.each([
+  [PRIMARY_STORAGE_PATH, 'Internal storage'],
+  [`${SD_CARD_PATH}/Photos`, 'SD card/Photos'],
+  ['/system/fonts', '/system/fonts'],
+])('the local path %s is shown as %s', async (localPath, expectedText) => {
+  await renderCameraPair({ localPath });
+
+  expect(screen.getByRole('button', { name: expectedText })).toBeOnTheScreen();
 });
 
 test('a successful run leaves the pair up to date', async () => {
