@@ -52,6 +52,22 @@ export function createRunContext(resources: EngineResources, target: SyncTarget)
   const runRequest: RunContext['runRequest'] = (request) =>
     cancellation.runAbortable((signal) => retryTransient(request, { signal, limiter }));
 
+  async function fetchRemoteFile(fileId: string, signal?: AbortSignal): Promise<DriveFile | null> {
+    const { remoteTree } = state;
+    const file = await driveStore.getMeta(fileId, { signal }).catch(ignoreNotFound);
+    if (!file) {
+      remoteTree.removeFile(fileId);
+      return null;
+    }
+    const parent = remoteTree.files.get(file.parentId ?? '');
+    if (file.trashed && !remoteTree.files.get(fileId)?.trashed && parent?.trashed === false) {
+      // `trashed` may be inherited. Only a directory known to be trashed is listed when it returns.
+      await fetchRemoteFile(parent.id, signal);
+    }
+    remoteTree.putFile(file);
+    return file;
+  }
+
   return {
     ...resources,
     fileSystem,
@@ -65,14 +81,6 @@ export function createRunContext(resources: EngineResources, target: SyncTarget)
     getAbsolutePath: (relativePath) => joinPath(pair.localUri, relativePath),
     runRequest,
     runListing: (listing) => cancellation.runAbortable((signal) => listing({ signal, runRequest })),
-    async fetchRemoteFile(fileId, signal) {
-      const file = await driveStore.getMeta(fileId, { signal }).catch(ignoreNotFound);
-      if (file) {
-        state.remoteTree.putFile(file);
-      } else {
-        state.remoteTree.removeFile(fileId);
-      }
-      return file;
-    },
+    fetchRemoteFile,
   };
 }

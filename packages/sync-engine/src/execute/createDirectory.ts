@@ -9,6 +9,7 @@ import {
   commitRow,
   createRowAt,
   getRemoteParentId,
+  recordWrittenFile,
   type ExecutionContext,
 } from './executionContext';
 import { checkLocalStat, checkLocalType } from './preconditions';
@@ -28,7 +29,7 @@ export async function createRemoteDirectory(
   context: ExecutionContext,
   { path }: CreateRemoteDirectoryOperation,
 ): Promise<void> {
-  const { intents, remoteTree } = context.state;
+  const { intents } = context.state;
   const parentId = getRemoteParentId(context, path);
   await context.rootMembership.checkInsideRoot(parentId);
 
@@ -51,7 +52,7 @@ export async function createRemoteDirectory(
     await checkLocalType(context, path, 'directory');
     return context.driveStore.createFolder(parentId, name, { generatedId, signal });
   });
-  remoteTree.putFile(directory, { isListed: true });
+  await recordWrittenFile(context, path, directory);
   context.rootMembership.addDirectory(directory);
   await commitRow(context, { ...row, remoteModifiedAt: directory.modifiedTime });
 }

@@ -46,6 +46,21 @@ export function createRowAt(
   return createRow(path, { ...remote, parentId: getRemoteParentId(context, path) }, localTimes);
 }
 
+/** Stores the result of our own write, because the feed lags. */
+export async function recordWrittenFile(
+  { state, runRequest, fetchRemoteFile }: RunContext,
+  path: string,
+  file: DriveFile,
+): Promise<void> {
+  if (file.trashed) {
+    // Its directory was trashed during the run. With a row, the local item would be deleted next.
+    await state.intents.closeIntent(path);
+    await runRequest(({ signal }) => fetchRemoteFile(file.id, signal));
+    throw new PreconditionError(`Drive item ${file.id} for ${path} was written into the trash`);
+  }
+  state.remoteTree.putFile(file, { isListed: true });
+}
+
 /** Stores `row` and closes the intent for its path, durably. */
 export function commitRow({ state }: RunContext, row: IndexRow): Promise<void> {
   state.fileIndex.putRow(row);

@@ -4,7 +4,7 @@ import { getPathKey } from '../names/pathKey';
 import type { MoveOperation, RenameCopyOperation } from '../plan/syncPlan';
 import { isSameRemoteState } from '../state/remoteTree';
 import { PreconditionError } from '../syncErrors';
-import { getRemoteParentId, type ExecutionContext } from './executionContext';
+import { getRemoteParentId, recordWrittenFile, type ExecutionContext } from './executionContext';
 import {
   assertRemoteState,
   checkLocalStat,
@@ -28,7 +28,7 @@ export async function moveItem(context: ExecutionContext, operation: MoveOperati
     if (parentId !== remote.parentId) {
       await context.rootMembership.checkInsideRoot(parentId);
     }
-    await moveRemoteFile(context, remote, { name: row.remoteName, parentId }, async () => {
+    await moveRemoteFile(context, remote, { path, name: row.remoteName, parentId }, async () => {
       await checkLocalType(context, path, row.type);
       if (!isCaseRename(sourcePath, path) && (await hasLocalType(context, sourcePath, row.type))) {
         throw new PreconditionError(`Local ${sourcePath} exists again`);
@@ -55,7 +55,7 @@ export async function renameCopy(
     await moveLocalPath(context, sourcePath, path);
   } else {
     await context.state.intents.openIntent({ type: 'rename_copy', path, fileId: remote.id });
-    await moveRemoteFile(context, remote, { name: copyName, parentId }, checkLocalSide);
+    await moveRemoteFile(context, remote, { path, name: copyName, parentId }, checkLocalSide);
     await context.state.intents.closeIntent(path);
   }
 }
@@ -95,20 +95,19 @@ async function checkTargetFree(
 async function moveRemoteFile(
   context: ExecutionContext,
   remote: DriveFile,
-  { name, parentId }: { name: string; parentId: string },
+  { path, name, parentId }: { path: string; name: string; parentId: string },
   checkLocalSide: () => Promise<void>,
 ): Promise<void> {
-  await context.runRequest(async ({ signal }) => {
+  const movedFile = await context.runRequest(async ({ signal }) => {
     await checkLocalSide();
     const current = await context.fetchRemoteFile(remote.id, signal);
     if (current && isSameRemoteState(current, { ...remote, name, parentId })) {
       // An earlier attempt took effect, and its response was lost.
-      return;
+      return current;
     }
     assertRemoteState(current, remote);
     const move = { name, sourceParentId: remote.parentId ?? parentId, targetParentId: parentId };
-    context.state.remoteTree.putFile(
-      await context.driveStore.moveFile(remote.id, move, { signal }),
-    );
+    return context.driveStore.moveFile(remote.id, move, { signal });
   });
+  await recordWrittenFile(context, path, movedFile);
 }

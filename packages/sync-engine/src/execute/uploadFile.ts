@@ -14,6 +14,7 @@ import {
   checkTransferAllowed,
   commitRow,
   getRemoteParentId,
+  recordWrittenFile,
   type ExecutionContext,
 } from './executionContext';
 import { saveRemoteVersion } from './fetchContent';
@@ -122,7 +123,7 @@ class Upload {
       }
       throw error;
     }
-    context.state.remoteTree.putFile(file);
+    await recordWrittenFile(context, path, file);
 
     const md5 = await this.hashing;
     const row = { ...this.intent.row, md5: file.md5, remoteModifiedAt: file.modifiedTime };

@@ -1,3 +1,5 @@
+import type { LimitFunction } from 'p-limit';
+
 import { CancelledError } from '@pairfold/domain';
 
 /** Ends one run: the first error passed to `stopRun` aborts every request in flight. */
@@ -57,5 +59,22 @@ export function waitForDelay(delayMs: number, signal?: AbortSignal): Promise<voi
       clearTimeout(timer);
       reject(error);
     });
+  });
+}
+
+/** Like `limit(task)`, but rejects at once when `signal` is aborted while `task` is queued. */
+export function runLimited<Result>(
+  limit: LimitFunction,
+  signal: AbortSignal | undefined,
+  task: () => Promise<Result>,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const unsubscribe = subscribeToAbort(signal, reject);
+    limit(async () => {
+      unsubscribe();
+      if (!signal?.aborted) {
+        resolve(await task());
+      }
+    }).catch(reject);
   });
 }

@@ -1,8 +1,8 @@
-import pLimit, { type LimitFunction } from 'p-limit';
+import pLimit from 'p-limit';
 
 import { RateLimitError, RESUMABLE_THRESHOLD_BYTES } from '@pairfold/domain';
 
-import { subscribeToAbort, waitForDelay } from './cancellation';
+import { runLimited, waitForDelay } from './cancellation';
 
 export const MAX_SMALL_TRANSFERS = 32;
 export const MAX_LARGE_TRANSFERS = 3;
@@ -17,23 +17,6 @@ const FULL_RECOVERY_MS = 60_000;
 
 export function isLargeTransfer(size: number): boolean {
   return size > RESUMABLE_THRESHOLD_BYTES;
-}
-
-/** Like `limit(task)`, but rejects at once when `signal` is aborted while `task` is queued. */
-export function runLimited<Result>(
-  limit: LimitFunction,
-  signal: AbortSignal | undefined,
-  task: () => Promise<Result>,
-): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const unsubscribe = subscribeToAbort(signal, reject);
-    limit(async () => {
-      unsubscribe();
-      if (!signal?.aborted) {
-        resolve(await task());
-      }
-    }).catch(reject);
-  });
 }
 
 /** Shared by all pairs. Bounds concurrent transfers, and spaces requests after a rate limit. */

@@ -27,7 +27,8 @@ const MAX_FINAL_RUNS = 16;
 let initialStateFiles;
 
 /** Replays `history` on two phones and one drive, and throws at the first violated invariant. */
-export async function simulateHistory({ syncTypes, reportsDescendantChanges = false, steps }) {
+export async function simulateHistory(history) {
+  const { syncTypes, reportsDescendantChanges, initialFeedAction, steps } = history;
   vi.setSystemTime(START_TIME);
   const simulation = new Simulation(syncTypes, reportsDescendantChanges);
   for (const phone of simulation.phones) {
@@ -40,11 +41,18 @@ export async function simulateHistory({ syncTypes, reportsDescendantChanges = fa
     }
     simulation.markSyncedVersions(phone);
   }
+  simulation.controlFeed(initialFeedAction);
   for (const step of steps) {
     vi.setSystemTime(Date.now() + STEP_DURATION_MS);
     await simulation.applyStep(step);
   }
   await simulation.runUntilIdle();
+}
+
+/** The values that occur more often in `values` than in `otherValues`. */
+function subtractMultiset(values, otherValues) {
+  const countValue = (list, value) => list.filter((other) => other === value).length;
+  return values.filter((value) => countValue(values, value) > countValue(otherValues, value));
 }
 
 class Simulation {
@@ -129,7 +137,7 @@ class Simulation {
   applyEdit(edit) {
     const phone = this.phones[edit.actor];
     const actor = phone?.actor ?? this.driveActor;
-    const removedMd5s = actor.readMd5s();
+    const previousMd5s = actor.readMd5s();
     const listPaths = () => actor.listItems().map((item) => item.split(':')[0]);
     const previousPaths = this.hasVacatedPath ? [] : listPaths();
 
@@ -150,11 +158,9 @@ class Simulation {
     }
 
     this.hasVacatedPath ||= new Set([...previousPaths, ...listPaths()]).size > listPaths().length;
-    const addedMd5s = actor
-      .readMd5s()
-      .filter(
-        (md5) => !removedMd5s.includes(md5) || !removedMd5s.splice(removedMd5s.indexOf(md5), 1),
-      );
+    const currentMd5s = actor.readMd5s();
+    const addedMd5s = subtractMultiset(currentMd5s, previousMd5s);
+    const removedMd5s = subtractMultiset(previousMd5s, currentMd5s);
     removedMd5s.forEach((md5) => this.discardedMd5s.add(md5));
     return { addedMd5s, removedMd5s };
   }
