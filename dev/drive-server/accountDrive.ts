@@ -68,7 +68,7 @@ export function openPersistedDrive(accountId: string, dataDirectory: string): Ac
   const state = existsSync(statePath) ? readState(statePath, storage) : undefined;
   storage.pruneContents(new Set(state?.items.map(({ file }) => file.md5)));
 
-  let saveTimer: NodeJS.Timeout | undefined;
+  let saveTimer: NodeJS.Timeout | number | undefined;
   const model = new DriveModel({
     idPrefix: accountId,
     state,

@@ -33,7 +33,9 @@ function receiveBody(
   { link, counters }: PipelineContext,
   request: Request,
 ): AsyncGenerator<Buffer> {
-  return link.throttleBlocks<Buffer>('upload', request, (byteCount) => {
+  // A route that stops reading, on invalid input, must still be able to send its error.
+  const blocks = request.iterator({ destroyOnReturn: false });
+  return link.throttleBlocks<Buffer>('upload', blocks, (byteCount) => {
     counters.receivedBytes += byteCount;
   });
 }

@@ -1,7 +1,11 @@
-import { buffer, text } from 'node:stream/consumers';
+import { text } from 'node:stream/consumers';
 
 import { DRIVE_ROOT_ALIAS, type DriveFile } from '@pairfold/domain';
-import { getMultipartBoundary, parseMultipart } from '@remix-run/multipart-parser';
+import {
+  getMultipartBoundary,
+  MultipartParser,
+  type MultipartPart,
+} from '@remix-run/multipart-parser';
 
 import type { UploadSession, UploadTarget } from '../drive-model/uploadSessions';
 import { FileContent } from '../fakes/fileContent';
@@ -48,12 +52,23 @@ function commitUpload(
   return model.commitUpload(target, storedContent);
 }
 
-async function uploadMultipart(apiRequest: ApiRequest): Promise<Reply> {
-  const { request, body, storage } = apiRequest;
+async function readParts({ request, body }: ApiRequest): Promise<MultipartPart[]> {
   const boundary = getMultipartBoundary(request.get('Content-Type') ?? '');
-  const [metadata, media] = boundary
-    ? [...parseMultipart(await buffer(body), { boundary, maxFileSize: MAX_MULTIPART_BYTES })]
-    : [];
+  if (!boundary) {
+    throw new ApiError(400, 'badContent', 'Content-Type names no multipart boundary');
+  }
+  const parser = new MultipartParser(boundary, { maxFileSize: MAX_MULTIPART_BYTES });
+  const parts: MultipartPart[] = [];
+  for await (const block of body) {
+    parts.push(...parser.write(block));
+  }
+  parser.finish();
+  return parts;
+}
+
+async function uploadMultipart(apiRequest: ApiRequest): Promise<Reply> {
+  const { storage } = apiRequest;
+  const [metadata, media] = await readParts(apiRequest);
   if (!metadata || !media) {
     throw new ApiError(400, 'badContent', 'Expected a multipart body with metadata and content');
   }

@@ -105,6 +105,21 @@ test.each([
   expect(response.status).toBe(400);
 });
 
+test.each([
+  ['has no closing boundary', '--x\r\nContent-Type: application/json\r\n\r\n{}'],
+  ['is too large', `--x\r\nContent-Type: text/plain\r\n\r\n${'a'.repeat(8_500_000)}\r\n--x--`],
+])('a multipart body that %s gets status 400', async (_description, body) => {
+  const { sendRequest } = await createServerFixture();
+
+  const response = await sendRequest('/upload/drive/v3/files?uploadType=multipart', {
+    method: 'POST',
+    headers: { 'Content-Type': 'multipart/related; boundary=x' },
+    body,
+  });
+
+  expect(response.status).toBe(400);
+});
+
 test('counts requests and body bytes', async () => {
   const { server, sendRequest } = await createServerFixture();
   const body = '{"name":"a"}';
