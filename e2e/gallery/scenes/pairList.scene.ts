@@ -96,6 +96,15 @@ defineScene('pair-list-waiting-for-wifi', {
   formats: ['default', 'small-es'],
 });
 
+defineScene('pair-list-permission-missing', {
+  setUp: async ({ sample, fakes, services }) => {
+    await sample.addPairs();
+    fakes.storageAccess.isPermissionGranted = false;
+    await services.device.refreshStatus();
+  },
+  expectedText: 'Grant access',
+});
+
 defineScene('pair-list-location-errors', {
   setUp: ({ sample }) =>
     sample.createFailedPairs([

@@ -16,6 +16,7 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { ConnectionNotice } from './ConnectionNotice';
 import { LiveProgress } from './LiveProgress';
 import { OverdueNotice } from './OverdueNotice';
+import { StoragePermissionNotice } from './StoragePermissionNotice';
 
 const MINUTES_PER_HOUR = 60;
 
@@ -51,6 +52,7 @@ export function AutoSyncCard(): ReactElement {
         style={styles.switchRow}
       />
       <LiveProgress />
+      <StoragePermissionNotice />
       {isWaiting && <WaitingForWifiNotice />}
       <ConnectionNotice />
       <OverdueNotice />

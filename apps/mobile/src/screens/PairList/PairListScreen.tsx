@@ -1,43 +1,23 @@
 import type { FolderPair } from '@pairfold/domain';
 import { spacing } from '@pairfold/theme';
 import { FlashList } from '@shopify/flash-list';
-import FolderSync from 'lucide-react-native/icons/folder-sync';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen, ScrollContent } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { PairMenu, type PairMenuState } from '../PairMenu/PairMenu';
 import { AdFooter } from './AdFooter';
 import { AutoSyncCard } from './AutoSyncCard';
 import { AutoSyncOffer } from './AutoSyncOffer';
+import { EmptyPairList } from './EmptyPairList';
 import { PairCard } from './PairCard';
 import { SyncHeader } from './SyncHeader';
-
-function EmptyPairList({ onAdd }: { onAdd: () => void }): ReactElement {
-  const { t } = useTranslation();
-  // On a small screen the card would push the Add button out of view.
-  const isCompact = useIsCompactLayout();
-  return (
-    <ScrollContent>
-      {!isCompact && <AutoSyncCard />}
-      <EmptyState
-        icon={FolderSync}
-        title={t('pairList.empty.title')}
-        message={t('pairList.empty.message')}
-        action={{ label: t('pairList.addPair'), icon: Plus, onPress: onAdd }}
-      />
-      {isCompact && <AutoSyncCard />}
-    </ScrollContent>
-  );
-}
 
 function ListHeader({ onAdd }: { onAdd: () => void }): ReactElement {
   const { t } = useTranslation();

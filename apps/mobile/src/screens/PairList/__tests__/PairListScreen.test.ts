@@ -28,6 +28,25 @@ test('Sync is disabled while there is no pair', async () => {
   expect(screen.getByRole('button', { name: 'Sync' })).toBeDisabled();
 });
 
+test('the empty list leads to Restore', async () => {
+  await renderApp(await createTestApp());
+
+  await pressButton('Restore from a backup');
+
+  expect(screen.getByRole('heading', { name: 'Restore configuration' })).toBeOnTheScreen();
+});
+
+test('"Grant access" requests a missing storage permission, and then syncs', async () => {
+  const { app } = await renderCameraPair();
+  app.storageAccess.isPermissionGranted = false;
+  await actAndFlush(() => app.appLifecycle.setForeground(true));
+
+  await pressButton('Grant access');
+
+  expect(app.driveStore.files.readTexts('Phone Camera')).toEqual(PHOTOS);
+  expect(screen.queryByRole('button', { name: 'Grant access' })).not.toBeOnTheScreen();
+});
+
 test('Sync is disabled while every pair is disabled', async () => {
   await renderCameraPair({ syncType: 'disabled' });
 
