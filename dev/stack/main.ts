@@ -1,4 +1,3 @@
-// `npm run dev`. PAIRFOLD_DATA_DIRECTORY, absolute or relative to the repository, replaces .dev-data.
 import { mkdirSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
@@ -8,6 +7,7 @@ import { PRIMARY_STORAGE_PATH } from '../fakes/fakeStorageAccess';
 import {
   DRIVE_SERVER_PORT,
   EMULATOR_PORTS,
+  FUNCTIONS_URL,
   LOOPBACK_HOST,
   METRO_PORT,
   PREVIEW_PORT,
@@ -61,6 +61,12 @@ function startServerProcesses(): ServerProcess[] {
   ];
 }
 
+/** The first call of a function starts its runtime, which can exceed the app's sign-in timeout. */
+async function startSignInRuntime(): Promise<void> {
+  const response = await fetch(`${FUNCTIONS_URL}/exchangeDriveCode`, { method: 'OPTIONS' });
+  await response.text();
+}
+
 function printAddresses(): void {
   console.log(`
   Preview             ${formatUrl(PREVIEW_PORT)}
@@ -89,11 +95,15 @@ async function runStack(): Promise<void> {
   runningServers.push(...processes);
   seedDeviceStorage(dataDirectory);
   await startInProcessServers();
-  void Promise.all(processes.map(({ ready }) => ready)).then(printAddresses);
   const failures = processes.map(async ({ exited }) => {
     throw new Error(await exited);
   });
-  await Promise.race([stopRequest, ...failures]);
+  const stackEnd = Promise.race([stopRequest, ...failures]);
+  const startup = Promise.all(processes.map(({ ready }) => ready))
+    .then(startSignInRuntime)
+    .then(printAddresses);
+  await Promise.race([startup, stackEnd]);
+  await stackEnd;
 }
 
 try {

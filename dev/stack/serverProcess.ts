@@ -1,9 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createWriteStream } from 'node:fs';
-import { createInterface } from 'node:readline';
+import { closeSync, openSync, readFileSync } from 'node:fs';
 
 const REPORTED_LINE_COUNT = 15;
+const LOG_POLL_INTERVAL_MS = 100;
 
 export interface ServerProcessOptions {
   name: string;
@@ -16,7 +16,7 @@ export interface ServerProcessOptions {
 
 export interface ServerProcess {
   ready: Promise<void>;
-  /** Resolves when the process ends, with its last lines of output. */
+  /** Resolves when the process ends, with a message that gives the cause. */
   exited: Promise<string>;
   close(): Promise<void>;
 }
@@ -24,30 +24,30 @@ export interface ServerProcess {
 /** Runs a server in its own Node process, with its output in a log file. */
 export function startServerProcess(options: ServerProcessOptions): ServerProcess {
   const { name, nodeArguments, readyText, logPath } = options;
+  // A pipe would break when this process crashes, and the server could then not finish stopping.
+  const logFile = openSync(logPath, 'w');
   const child = spawn(process.execPath, nodeArguments, {
-    stdio: ['ignore', 'pipe', 'pipe'],
-    env: { ...process.env, FORCE_COLOR: '0' },
+    stdio: ['ignore', logFile, logFile],
+    env: { ...process.env, FORCE_COLOR: undefined, NO_COLOR: '1' },
   });
-  const logFile = createWriteStream(logPath);
-  let lastLines: string[] = [];
+  closeSync(logFile);
+  process.once('exit', () => child.kill('SIGTERM'));
+  const readLog = (): string => readFileSync(logPath, 'utf8').trim();
+
   const ready = new Promise<void>((resolve) => {
-    for (const input of [child.stdout, child.stderr]) {
-      createInterface({ input }).on('line', (line) => {
-        logFile.write(`${line}\n`);
-        lastLines = [...lastLines, line].slice(-REPORTED_LINE_COUNT);
-        if (line.includes(readyText)) {
-          resolve();
-        }
-      });
-    }
+    const timer = setInterval(() => {
+      if (readLog().includes(readyText)) {
+        clearInterval(timer);
+        resolve();
+      }
+    }, LOG_POLL_INTERVAL_MS);
+    child.once('exit', () => clearInterval(timer));
   });
-  const exited = once(child, 'close').then(async () => {
-    await once(logFile.end(), 'close');
-    const hasExplainedFailure = Boolean(child.exitCode) && lastLines.length > 0;
-    return hasExplainedFailure
-      ? lastLines.join('\n')
-      : `${name} ended with ${child.signalCode ?? `code ${child.exitCode}`}. See ${logPath}.`;
-  });
+  const exited = once(child, 'exit').then(() =>
+    child.exitCode
+      ? readLog().split('\n').slice(-REPORTED_LINE_COUNT).join('\n')
+      : `${name} ended with ${child.signalCode ?? 'code 0'}. See ${logPath}.`,
+  );
   return {
     ready,
     exited,

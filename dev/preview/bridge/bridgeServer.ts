@@ -16,6 +16,7 @@ import { resolveDevicePath } from './deviceMounts';
 import { createHttpFunctions } from './httpFunctions';
 import { createPanelFunctions } from './panelFunctions';
 import { mapFileSystemPaths, mapHttpClientPaths, type PathMapper } from './pathMapping';
+import { delayUploadProgress } from './uploadProgress';
 
 export interface BridgeOptions {
   dataDirectory: string;
@@ -39,7 +40,8 @@ export function attachBridge(
 ): () => void {
   const mapPath: PathMapper = (path) => resolveDevicePath(dataDirectory, path);
   const fileSystem = mapFileSystemPaths(createNodeFileSystem(), mapPath);
-  const httpClient = mapHttpClientPaths(createNodeHttpClient(), mapPath, (url) => {
+  const nodeHttpClient = delayUploadProgress(createNodeHttpClient(), driveServer.link);
+  const httpClient = mapHttpClientPaths(nodeHttpClient, mapPath, (url) => {
     const { origin } = new URL(url);
     if (origin !== driveServer.url) {
       throw new Error(`The request's origin is ${origin}, expected ${driveServer.url}`);
