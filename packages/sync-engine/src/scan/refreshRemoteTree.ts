@@ -76,11 +76,23 @@ async function applyChanges(remoteTree: RemoteTree, changes: DriveChange[]): Pro
     return false;
   }
 
+  const parentsOfTrashedItems = new Set<string>();
   await forEachInSlices(changes, ({ fileId, file }) => {
     if (!file) {
       remoteTree.removeFile(fileId);
     } else if (isRelevant(fileId)) {
+      if (file.trashed && file.parentId !== null && !remoteTree.files.has(fileId)) {
+        parentsOfTrashedItems.add(file.parentId);
+      }
       remoteTree.putFile(file);
+    }
+  });
+
+  // An item that first appears as trashed may have inherited that from a directory which has been
+  // restored since, and the feed may report only that directory.
+  await forEachInSlices(parentsOfTrashedItems, (parentId) => {
+    if (remoteTree.hasAncestor(parentId, (ancestorId) => parentIds.has(ancestorId))) {
+      remoteTree.markUnlisted(parentId);
     }
   });
 }

@@ -91,7 +91,7 @@ export class RemoteTree {
   }
 
   /** Tests `fileId` and the directories above it, up to the first trashed or unknown one. */
-  private hasAncestor(fileId: string | null, isMatch: (ancestorId: string) => boolean): boolean {
+  hasAncestor(fileId: string | null, isMatch: (ancestorId: string) => boolean): boolean {
     let currentId = fileId;
     for (let count = 0; currentId !== null && count < MAX_ANCESTOR_COUNT; count += 1) {
       if (isMatch(currentId)) {
