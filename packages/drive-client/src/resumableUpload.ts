@@ -1,7 +1,7 @@
-import { TransientError, type HttpResponse } from '@pairfold/domain';
+import { RateLimitError, TransientError, type HttpResponse } from '@pairfold/domain';
 
 import type { DriveApi } from './driveApi';
-import { isHandleRejected } from './responseErrors';
+import { createResponseError, isHandleRejected } from './responseErrors';
 import {
   buildChunkRequest,
   buildSessionRequest,
@@ -47,6 +47,10 @@ async function sendChunks(
       signal,
       onProgress: (byteCount) => onProgress?.(chunk.offset + Math.min(byteCount, length)),
     });
+    // A 401 has survived a token refresh, so it may concern only the session. A retry finds out.
+    if (isHandleRejected(response) || response.status === 401) {
+      throw new TransientError(`Drive rejected the upload URI with status ${response.status}`);
+    }
     if (response.status !== RESUME_INCOMPLETE) {
       return response;
     }
@@ -61,7 +65,7 @@ async function sendChunks(
   throw new TransientError(`The upload of ${localPath} stalled at offset ${offset} of ${size}`);
 }
 
-/** Resolves with null when Drive no longer knows `uploadUri`. */
+/** Resolves with null when `uploadUri` can no longer be used. */
 async function resumeSession(
   api: DriveApi,
   uploadUri: string,
@@ -69,12 +73,15 @@ async function resumeSession(
   source: UploadSource,
 ): Promise<HttpResponse | null> {
   const { signal } = target;
-  let response = await api.sendRequest({ ...buildStatusRequest(uploadUri, source.size), signal });
+  const response = await api.sendRequest({ ...buildStatusRequest(uploadUri, source.size), signal });
   if (response.status === RESUME_INCOMPLETE) {
-    response = await sendChunks(api, uploadUri, getAcceptedBytes(response), target, source);
+    return sendChunks(api, uploadUri, getAcceptedBytes(response), target, source);
   }
-  // The token was just refreshed, so a 401 here concerns the session and not the account.
-  return isHandleRejected(response) || response.status === 401 ? null : response;
+  // A session can repeat an old refusal, such as a full drive. A new one reports the current state.
+  const isClientError = response.status >= 400 && response.status < 500;
+  return isClientError && !(createResponseError(response) instanceof RateLimitError)
+    ? null
+    : response;
 }
 
 async function startSession(
@@ -88,11 +95,7 @@ async function startSession(
     return sessionResponse;
   }
   await target.onUploadUri?.(uploadUri);
-  const response = await sendChunks(api, uploadUri, 0, target, source);
-  if (isHandleRejected(response)) {
-    throw new TransientError(`Drive rejected the upload URI with status ${response.status}`);
-  }
-  return response;
+  return sendChunks(api, uploadUri, 0, target, source);
 }
 
 /** Resolves with the response that ended the upload: the file, or an error to be classified. */

@@ -1,7 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 
-import { CancelledError, OfflineError, RateLimitError, TransientError } from '@pairfold/domain';
+import {
+  CancelledError,
+  OfflineError,
+  QuotaExceededError,
+  RateLimitError,
+  TransientError,
+} from '@pairfold/domain';
 import { expect, test } from 'vitest';
 
 import { createClientFixture } from './clientFixture';
@@ -92,6 +98,34 @@ test('a retry starts again when the URI expired between chunks', async () => {
   await expect(uploadFile({ beforeThirdChunk })).rejects.toBeInstanceOf(TransientError);
 
   expect(await uploadFile()).toMatchObject({ md5 });
+});
+
+test.each([
+  [401, 'authError', TransientError],
+  [403, 'storageQuotaExceeded', QuotaExceededError],
+  [410, 'gone', TransientError],
+])('a retry replaces a URI that keeps answering %i %s', async (status, reason, errorClass) => {
+  const { uploadFile, md5, model, injectFault } = await createUploadFixture();
+  const matchRequest = ({ query }) =>
+    query.upload_id === (model.uploads.listSessions()[0]?.id ?? '');
+  injectFault({ type: 'error', status, reason }, { matchRequest, count: Infinity });
+  await expect(uploadFile()).rejects.toBeInstanceOf(errorClass);
+
+  expect(await uploadFile()).toMatchObject({ md5 });
+});
+
+test('keeps its URI when the status query is rate limited', async () => {
+  const { uploadFile, chunkIndexes, injectFault } = await createUploadFixture();
+  injectFault(
+    { type: 'error', status: 403, reason: 'rateLimitExceeded' },
+    { skipCount: 3, count: 2 },
+  );
+  await expect(uploadFile()).rejects.toBeInstanceOf(RateLimitError);
+  await expect(uploadFile()).rejects.toBeInstanceOf(RateLimitError);
+
+  await uploadFile();
+
+  expect(chunkIndexes).toEqual([0, 1, 2, 2, 3, 4]);
 });
 
 test('keeps its offset when the token expires between chunks', async () => {
