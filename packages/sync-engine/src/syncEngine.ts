@@ -95,6 +95,8 @@ export interface LocalTrash {
   listEntries(): Promise<TrashEntry[]>;
   /** Resolves with the restored path, which has a new name when `originalPath` is occupied. */
   restoreEntry(entry: TrashEntry): Promise<string>;
+  /** Skips entries that are gone. Continues after a failure, and then rejects with the first. */
+  restoreEntries(entries: TrashEntry[]): Promise<void>;
   deleteAllEntries(): Promise<void>;
   /** Deletes entries older than `RETENTION_DAYS`. */
   pruneEntries(): Promise<void>;

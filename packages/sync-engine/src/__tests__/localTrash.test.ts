@@ -63,6 +63,27 @@ test.each([
   expect(fixture.local.readFiles()).toEqual({ [occupiedPath]: 'newer', [expectedPath]: 'first' });
 });
 
+test('restoring several entries skips one that is gone and overwrites none', async () => {
+  const fixture = await createPairWithTrash();
+  await trashFile(fixture, 'second');
+  const entries = await fixture.trash.listEntries();
+
+  await fixture.trash.restoreEntries([{ ...fixture.entry, id: '1-gone' }, ...entries]);
+
+  expect(fixture.local.readFiles()).toEqual({ 'd/a.txt': 'second', 'd/a (restored).txt': 'first' });
+});
+
+test('restoring several entries continues after a failure, and then rejects', async () => {
+  const fixture = await createPairWithTrash();
+  fixture.fileSystem.faults.readOnlyPaths = ['/system'];
+  const unwritableEntry = { ...fixture.entry, originalPath: '/system/a.txt' };
+
+  const restoring = fixture.trash.restoreEntries([unwritableEntry, fixture.entry]);
+
+  await expect(restoring).rejects.toThrow('/system');
+  expect(fixture.local.readFiles()).toEqual({ 'd/a.txt': 'first' });
+});
+
 test('pruning deletes only entries older than 30 days', async () => {
   const fixture = await createPairWithTrash();
   vi.advanceTimersByTime(2 * MS_PER_DAY);

@@ -1,6 +1,6 @@
-import { getParentPath, joinPath } from '@pairfold/domain';
+import { getParentPath } from '@pairfold/domain';
 
-import { getTemporaryName } from '../names/temporaryName';
+import { getTemporaryPath } from '../names/temporaryName';
 import type { DownloadOperation } from '../plan/syncPlan';
 import type { IndexRow } from '../state/fileIndex';
 import { ignoreFileSystemError } from '../syncErrors';
@@ -25,8 +25,9 @@ export async function downloadFile(
 ): Promise<void> {
   const { path, local } = operation;
   const remote = { ...operation.remote, parentId: getRemoteParentId(context, path) };
-  const temporaryName = getTemporaryName(context.pair, path, remote.md5);
-  const temporaryPath = context.getAbsolutePath(joinPath(getParentPath(path), temporaryName));
+  const temporaryPath = context.getAbsolutePath(
+    getTemporaryPath(context.pair, path, remote.md5, 'target'),
+  );
   const checkParent = (): Promise<void> =>
     checkLocalType(context, getParentPath(path), 'directory');
 

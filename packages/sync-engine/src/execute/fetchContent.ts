@@ -1,6 +1,6 @@
 import { FileSystemError, getParentPath, TransientError, type DriveFile } from '@pairfold/domain';
 
-import { getTemporaryName } from '../names/temporaryName';
+import { getTemporaryPath } from '../names/temporaryName';
 import { isLargeTransfer } from '../scheduling/transferLimiter';
 import { ChecksumMismatchError, ignoreFileSystemError, isFatalError } from '../syncErrors';
 import type { ExecutionContext } from './executionContext';
@@ -94,8 +94,7 @@ export async function saveRemoteVersion(
   remote: DriveFile,
 ): Promise<void> {
   const { pair, getAbsolutePath } = context;
-  // The directory of `path` may not exist locally, so the download goes into the root.
-  const temporaryPath = getAbsolutePath(getTemporaryName(pair, path, remote.md5));
+  const temporaryPath = getAbsolutePath(getTemporaryPath(pair, path, remote.md5, 'trash'));
   try {
     await fetchContent(context, { remote, temporaryPath });
     await context.trash.moveToTrash(temporaryPath, {

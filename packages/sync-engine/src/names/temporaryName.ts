@@ -1,4 +1,4 @@
-import type { FolderPair } from '@pairfold/domain';
+import { getParentPath, joinPath, type FolderPair } from '@pairfold/domain';
 
 import { getPathKey } from './pathKey';
 
@@ -22,12 +22,18 @@ export function getTemporaryPrefix(pair: PairRoots): string {
   return `.pairfold-${hashText(pair.localUri + pair.remoteFolderId)}-`;
 }
 
-/** Deterministic, so a later run finds the partial download of the same content and no other. */
-export function getTemporaryName(
+/**
+ * The relative path of the partial download of `relativePath`. Deterministic, so a later run finds
+ * the partial file of the same content and no other. A download for the local trash goes into the
+ * root, because the file's own directory may not exist locally.
+ */
+export function getTemporaryPath(
   pair: PairRoots,
   relativePath: string,
   md5: string | null,
+  destination: 'target' | 'trash',
 ): string {
-  const pathHash = hashText(getPathKey(relativePath));
-  return `${getTemporaryPrefix(pair)}${pathHash}-${(md5 ?? '').slice(0, MD5_PREFIX_LENGTH)}.tmp`;
+  const contentId = `${hashText(getPathKey(relativePath))}-${md5?.slice(0, MD5_PREFIX_LENGTH)}`;
+  const directory = destination === 'target' ? getParentPath(relativePath) : '';
+  return joinPath(directory, `${getTemporaryPrefix(pair)}${contentId}.tmp`);
 }

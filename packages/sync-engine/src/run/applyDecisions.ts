@@ -28,3 +28,12 @@ export async function applyDecisions(
     }
   });
 }
+
+/** A run that is stopped or fails takes its approvals with it. Only those of a killed run last. */
+export function revokeApprovals(fileIndex: FileIndex): Promise<void> {
+  return forEachInSlices(fileIndex.rows.values(), (row) => {
+    if (row.deletion && row.deletion !== 'held') {
+      fileIndex.putRow({ ...row, deletion: 'held' });
+    }
+  });
+}

@@ -1,7 +1,5 @@
-import { getBaseName } from '@pairfold/domain';
-
 import { getPathKey } from '../names/pathKey';
-import { getTemporaryName } from '../names/temporaryName';
+import { getTemporaryPath } from '../names/temporaryName';
 import { listOperations } from '../plan/syncPlan';
 import type { RunContext } from '../runContext';
 import { forEachInSlices } from '../scheduling/timeSlices';
@@ -20,29 +18,29 @@ export async function discardResumeState(context: RunContext, plan: PreparedPlan
     return;
   }
 
-  const resumableNames = new Set<string>();
-  function keepPartialDownload(
-    path: string,
-    remote: { size: number; md5: string | null } | null,
-  ): void {
-    if (remote && isLargeTransfer(remote.size)) {
-      resumableNames.add(getTemporaryName(context.pair, path, remote.md5));
-    }
-  }
+  const resumablePaths = new Set<string>();
   await forEachInSlices(listOperations(plan), (operation) => {
-    keepPartialDownload(operation.path, 'remote' in operation ? operation.remote : null);
-    if (operation.type === 'upload' || operation.type === 'create_remote_directory') {
-      unusedIntents.delete(getPathKey(operation.path));
+    const { type, path } = operation;
+    const remote = 'remote' in operation ? operation.remote : null;
+    if (remote && isLargeTransfer(remote.size) && (type === 'download' || operation.resolution)) {
+      const destination = type === 'download' ? 'target' : 'trash';
+      resumablePaths.add(getTemporaryPath(context.pair, path, remote.md5, destination));
+    }
+    if (type === 'upload' || type === 'create_remote_directory') {
+      unusedIntents.delete(getPathKey(path));
     }
   });
   await forEachInSlices(plan.conflicts, ({ relativePath, remote }) => {
-    keepPartialDownload(relativePath, remote);
+    if (remote && isLargeTransfer(remote.size)) {
+      resumablePaths.add(getTemporaryPath(context.pair, relativePath, remote.md5, 'target'));
+      resumablePaths.add(getTemporaryPath(context.pair, relativePath, remote.md5, 'trash'));
+    }
     unusedIntents.delete(getPathKey(relativePath));
   });
 
   await Promise.all([...unusedIntents.values()].map((path) => intents.closeIntent(path)));
   for (const path of plan.temporaryPaths) {
-    if (!resumableNames.has(getBaseName(path))) {
+    if (!resumablePaths.has(path)) {
       await context.fileSystem
         .deleteFile(context.getAbsolutePath(path))
         .catch(ignoreFileSystemError);

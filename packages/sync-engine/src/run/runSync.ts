@@ -10,7 +10,7 @@ import { forEachInSlices, runInSlices } from '../scheduling/timeSlices';
 import type { PairStores } from '../state/pairStores';
 import type { SyncRequest } from '../syncEngine';
 import { getErrorCode, ignoreFileSystemError } from '../syncErrors';
-import { applyDecisions } from './applyDecisions';
+import { applyDecisions, revokeApprovals } from './applyDecisions';
 import { discardResumeState } from './discardResumeState';
 import { preparePlan, type PreparedPlan } from './preparePlan';
 import { buildReport, logOpenItems } from './runReport';
@@ -31,7 +31,12 @@ export async function runSync(
       await runLimited(stores.indexLock, request.signal, () =>
         withRunContext(resources, request, async (context) => {
           const previousReport = await stores.report.readReport();
-          await new SyncRunner(context, request, stores, recorder, previousReport).syncPair();
+          try {
+            await new SyncRunner(context, request, stores, recorder, previousReport).syncPair();
+          } catch (error) {
+            await revokeApprovals(context.state.fileIndex);
+            throw error;
+          }
         }),
       );
     }

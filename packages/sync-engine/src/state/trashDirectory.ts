@@ -10,6 +10,7 @@ import {
 
 import { findFreeName } from '../names/localName';
 import { getNameKey } from '../names/pathKey';
+import { forEachInSlices } from '../scheduling/timeSlices';
 import { forEachConcurrently } from '../scheduling/workerPool';
 import type { LocalTrash } from '../syncEngine';
 import { ignoreFileSystemError } from '../syncErrors';
@@ -19,6 +20,9 @@ const CONCURRENCY = 8;
 /** Both names are always excluded from syncing, so no trashed file can have either. */
 const METADATA_NAME = '.pairfold';
 const PARTIAL_COPY_NAME = '.pairfold-copy.tmp';
+
+/** The name keys in each directory that has been listed, by its path. */
+type DirectoryListings = Map<string, Set<string>>;
 
 export type TrashDetails = Omit<TrashEntry, 'id' | 'trashedAt'>;
 
@@ -61,13 +65,23 @@ export class TrashDirectory implements LocalTrash {
     return entries.sort((first, second) => getEntryTime(second.id) - getEntryTime(first.id));
   };
 
-  restoreEntry = async (entry: TrashEntry): Promise<string> => {
-    const directory = await this.prepareDirectory(getParentPath(entry.originalPath));
-    const restoredPath = await this.findFreePath(directory, getBaseName(entry.originalPath));
-    await this.fileSystem.movePath(this.getContentPath(entry), restoredPath);
-    await this.fileSystem.notifyMediaScanner(restoredPath);
-    await this.deleteEntries([entry.id]);
-    return restoredPath;
+  restoreEntry = (entry: TrashEntry): Promise<string> => this.moveFromTrash(entry, new Map());
+
+  restoreEntries = async (entries: TrashEntry[]): Promise<void> => {
+    const listings: DirectoryListings = new Map();
+    const errors: unknown[] = [];
+    for (const entry of entries) {
+      try {
+        if (await this.fileSystem.getStat(this.getContentPath(entry))) {
+          await this.moveFromTrash(entry, listings);
+        }
+      } catch (error) {
+        errors.push(error);
+      }
+    }
+    if (errors.length > 0) {
+      throw errors[0];
+    }
   };
 
   deleteAllEntries = async (): Promise<void> => this.deleteEntries(await this.listEntryIds());
@@ -120,12 +134,34 @@ export class TrashDirectory implements LocalTrash {
     return directory;
   }
 
-  private async findFreePath(directory: string, name: string): Promise<string> {
-    const siblings = await this.fileSystem.readDirectory(directory);
-    const takenKeys = new Set(siblings.map((sibling) => getNameKey(sibling.name)));
+  private async moveFromTrash(entry: TrashEntry, listings: DirectoryListings): Promise<string> {
+    const directory = await this.prepareDirectory(getParentPath(entry.originalPath));
+    const takenKeys = listings.get(directory) ?? (await this.listNameKeys(directory));
+    listings.set(directory, takenKeys);
+    const name = getBaseName(entry.originalPath);
     const isTaken = (candidate: string): boolean => takenKeys.has(getNameKey(candidate));
-    const item = { name, type: 'file' };
-    return joinPath(directory, isTaken(name) ? findFreeName(item, 'restored', isTaken) : name);
+
+    let restoredPath: string;
+    // The listing can be older than a file that another app has written.
+    do {
+      const freeName = isTaken(name)
+        ? findFreeName({ name, type: 'file' }, 'restored', isTaken)
+        : name;
+      takenKeys.add(getNameKey(freeName));
+      restoredPath = joinPath(directory, freeName);
+    } while (await this.fileSystem.getStat(restoredPath));
+
+    await this.fileSystem.movePath(this.getContentPath(entry), restoredPath);
+    await this.fileSystem.notifyMediaScanner(restoredPath);
+    await this.deleteEntries([entry.id]);
+    return restoredPath;
+  }
+
+  private async listNameKeys(directory: string): Promise<Set<string>> {
+    const keys = new Set<string>();
+    const siblings = await this.fileSystem.readDirectory(directory);
+    await forEachInSlices(siblings, ({ name }) => keys.add(getNameKey(name)));
+    return keys;
   }
 
   private async listEntryIds(): Promise<string[]> {
