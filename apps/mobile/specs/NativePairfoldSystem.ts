@@ -13,6 +13,8 @@ export interface Spec extends TurboModule {
   renamePath(sourcePath: string, targetPath: string): Promise<void>;
   /** remove(3). The message of a rejection contains the errno name. */
   removePath(path: string): Promise<void>;
+  /** fsync(2). The message of a rejection contains the errno name. */
+  flushFile(path: string): Promise<void>;
   isCharging(): Promise<boolean>;
   /** Starts the task registered as `taskKey`, holds a wake lock, and resolves with a task ID. */
   startHeadlessTask(taskKey: string, timeoutMs: number): Promise<number>;

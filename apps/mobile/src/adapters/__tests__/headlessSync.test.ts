@@ -96,6 +96,18 @@ test('files above the resumable threshold arrive intact in both directions', asy
   expect(fs.readdirSync(cacheDirectory)).toEqual([]);
 });
 
+test('a case-only rename on the drive reaches the phone and is not reverted', async () => {
+  driveFiles.writeFile('Notes/note.md', 'content');
+  await runHeadlessJob();
+  driveFiles.movePath('Notes/note.md', 'Notes/Note.md');
+
+  await runHeadlessJob();
+  await runHeadlessJob();
+
+  expect(driveFiles.readTexts('Notes')).toEqual({ 'Note.md': 'content' });
+  expect(fs.readdirSync(localDirectory)).toEqual(['Note.md']);
+});
+
 test('a conflict in the headless task is notified and not resolved', async () => {
   fs.writeFileSync(`${localDirectory}/note.txt`, 'local');
   driveFiles.writeFile('Notes/note.txt', 'remote');

@@ -7,10 +7,15 @@ import {
   type FileStat,
   type FileSystem,
 } from '@pairfold/domain';
+import pLimit from 'p-limit';
 import BlobUtil from 'react-native-blob-util';
 
 import NativePairfoldSystem from '../../../specs/NativePairfoldSystem';
 import { createFileSystemError, getErrno, mapFileError } from './fileSystemErrors';
+import { renamePath } from './renamePath';
+
+/** blob-util's pool has five threads. Hashes of large videos must leave one for the state files. */
+const limitHashConcurrency = pLimit(4);
 
 function convertStat(item: RNFS.ReadDirResItemT | RNFS.StatResultT): FileStat {
   // `readDir` reports milliseconds, and `stat` seconds in a 32-bit integer that overflows in 2038.
@@ -58,15 +63,27 @@ async function deleteItem(path: string, expectedType: FileStat['type']): Promise
   }
 }
 
-function copyFile(sourcePath: string, targetPath: string): Promise<void> {
-  return mapFileError(sourcePath, RNFS.copyFile(sourcePath, targetPath));
+/**
+ * No library here calls fsync. Without it, a power loss can keep a file's rename and index row but
+ * not its content, and the next run would upload the damaged file as an edit.
+ */
+export function flushFile(path: string): Promise<void> {
+  return mapFileError(path, NativePairfoldSystem.flushFile(path));
+}
+
+/** RNFS reads any path with a colon as a URI. It strips `file://`, so this URI has no authority. */
+function toFileUri(path: string): string {
+  return `file:${path.split('/').map(encodeURIComponent).join('/')}`;
+}
+
+async function copyFile(sourcePath: string, targetPath: string): Promise<void> {
+  await mapFileError(sourcePath, RNFS.copyFile(toFileUri(sourcePath), toFileUri(targetPath)));
+  await flushFile(targetPath);
 }
 
 async function movePath(sourcePath: string, targetPath: string): Promise<void> {
   try {
-    // After any failed rename, `RNFS.moveFile` copies over the target and deletes the source. When
-    // the two names differ only in case, that destroys the file.
-    await NativePairfoldSystem.renamePath(sourcePath, targetPath);
+    await renamePath(sourcePath, targetPath);
   } catch (error) {
     if (getErrno(error) !== 'EXDEV') {
       throw createFileSystemError(error, sourcePath);
@@ -99,11 +116,13 @@ export const deviceFileSystem: FileSystem = {
   readText: (path) => mapFileError(path, BlobUtil.fs.readFile(path, 'utf8') as Promise<string>),
   async writeText(path, text) {
     await mapFileError(path, BlobUtil.fs.writeFile(path, text, 'utf8'));
+    await flushFile(path);
   },
   async appendText(path, text) {
     await mapFileError(path, BlobUtil.fs.appendFile(path, text, 'utf8'));
   },
-  computeMd5: (path) => mapFileError(path, BlobUtil.fs.hash(path, 'md5')),
+  computeMd5: (path) =>
+    limitHashConcurrency(() => mapFileError(path, BlobUtil.fs.hash(path, 'md5'))),
 
   async getFreeSpace(path) {
     // The app writes only to primary storage and to the data partition.

@@ -1,6 +1,6 @@
 import type { HttpDownloadRequest, HttpResponse } from '@pairfold/domain';
 
-import { deviceFileSystem } from '../files/deviceFileSystem';
+import { deviceFileSystem, flushFile } from '../files/deviceFileSystem';
 import { appendFile } from '../files/fileRanges';
 import { runNativeDownload } from './nativeDownload';
 import { normalizeHeaders } from './nativeRequest';
@@ -75,7 +75,7 @@ async function downloadRange(
   }
 }
 
-export function downloadFile(
+function downloadContent(
   request: HttpDownloadRequest,
   cache: TransferCache,
 ): Promise<HttpResponse> {
@@ -86,4 +86,15 @@ export function downloadFile(
   }
   const offsets = { firstOffset: Number(range[1]), lastOffset: Number(range[2] ?? Infinity) };
   return downloadRange({ ...request, headers }, offsets, cache);
+}
+
+export async function downloadFile(
+  request: HttpDownloadRequest,
+  cache: TransferCache,
+): Promise<HttpResponse> {
+  const response = await downloadContent(request, cache);
+  if (response.status < 300) {
+    await flushFile(request.targetPath);
+  }
+  return response;
 }

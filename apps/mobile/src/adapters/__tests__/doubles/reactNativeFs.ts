@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { fileURLToPath } from 'node:url';
 
 import { DeviceEventEmitter } from 'react-native';
 
@@ -11,6 +12,17 @@ const stoppedJobIds = new Set();
 function describeFile(path) {
   const stat = fs.statSync(path);
   return { size: stat.size, type: stat.isDirectory() ? '1' : '0', mtime: stat.mtimeMs / 1000 };
+}
+
+/** `getFileUri` takes everything before the first colon as a URI scheme. */
+function resolveFileUri(pathOrUri) {
+  if (pathOrUri.startsWith('file:')) {
+    return fileURLToPath(pathOrUri);
+  }
+  if (pathOrUri.includes(':')) {
+    throw new Error(`ENOENT: No content provider: ${pathOrUri}`);
+  }
+  return pathOrUri;
 }
 
 async function writeResponse(response, { jobId, toFile }) {
@@ -66,7 +78,9 @@ export const reactNativeFs = {
   mkdir: createNativeMethod(
     (path) => fs.existsSync(path) || fs.mkdirSync(path, { recursive: true }),
   ),
-  copyFile: createNativeMethod((source, target) => fs.copyFileSync(source, target)),
+  copyFile: createNativeMethod((source, target) =>
+    fs.copyFileSync(resolveFileUri(source), resolveFileUri(target)),
+  ),
   touch: createNativeMethod((path, { mtime }) => {
     const isPresent = fs.existsSync(path);
     if (isPresent) {

@@ -28,15 +28,22 @@ export const headlessJsTaskSupport = {
   notifyTaskFinished: (taskId) => activeHeadlessTaskIds.delete(taskId),
 };
 
+/** On Android's shared storage, a rename that changes only the case succeeds with no effect. */
+export function renamePath(sourcePath, targetPath) {
+  const isSameItem = sourcePath.toLowerCase() === targetPath.toLowerCase();
+  fs.renameSync(sourcePath, isSameItem ? sourcePath : targetPath);
+}
+
 export const pairfoldSystem = {
   hasAllFilesAccess: createNativeMethod(() => true),
   openAllFilesAccessSettings: createNativeMethod(() => null),
   listVolumePaths: createNativeMethod(() => [storageDirectory]),
   getCanonicalPath: createNativeMethod((path) => fs.realpathSync(path)),
-  renamePath: createNativeMethod((source, target) => fs.renameSync(source, target)),
+  renamePath: createNativeMethod(renamePath),
   removePath: createNativeMethod((path) =>
     fs.statSync(path).isDirectory() ? fs.rmdirSync(path) : fs.unlinkSync(path),
   ),
+  flushFile: createNativeMethod((path) => fs.accessSync(path)),
   isCharging: createNativeMethod(() => true),
   startHeadlessTask: createNativeMethod((taskKey) => startHeadlessTask(taskKey)),
   finishHeadlessTask: headlessJsTaskSupport.notifyTaskFinished,

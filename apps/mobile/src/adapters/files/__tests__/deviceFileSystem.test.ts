@@ -7,9 +7,9 @@ import { defineFileSystemContract } from '@pairfold/dev/contracts/fileSystemCont
 import { blobUtil } from '../../__tests__/doubles/blobUtil';
 import { appDirectory, storageDirectory } from '../../__tests__/doubles/deviceDirectories';
 import { createErrnoError } from '../../__tests__/doubles/nativeMethod';
-import { createDeferred } from '../../__tests__/doubles/pendingWork';
+import { createDeferred, flushPromises } from '../../__tests__/doubles/pendingWork';
 import { reactNativeFs } from '../../__tests__/doubles/reactNativeFs';
-import { pairfoldSystem } from '../../__tests__/doubles/systemModules';
+import { pairfoldSystem, renamePath } from '../../__tests__/doubles/systemModules';
 import { deviceFileSystem as fileSystem } from '../deviceFileSystem';
 
 const path = `${storageDirectory}/a.txt`;
@@ -66,6 +66,53 @@ test('a move between volumes copies and then deletes', async () => {
 
   expect(fs.readdirSync(storageDirectory)).toEqual(['b.txt']);
   expect(fs.readFileSync(targetPath, 'utf8')).toBe('source');
+});
+
+test('a case-only rename whose second step is refused restores the old name', async () => {
+  fs.writeFileSync(path, 'source');
+  pairfoldSystem.renamePath
+    .mockImplementationOnce(async (source, target) => renamePath(source, target))
+    .mockRejectedValueOnce(createErrnoError('rename', 'EPERM'));
+
+  await expect(fileSystem.movePath(path, `${storageDirectory}/A.txt`)).rejects.toMatchObject({
+    code: 'inaccessible',
+  });
+  expect(fs.readdirSync(storageDirectory)).toEqual(['a.txt']);
+});
+
+test.each(['10:30.md', '50% #1?.md'])('copyFile copies a file named %s', async (name) => {
+  fs.writeFileSync(`${storageDirectory}/${name}`, 'source');
+
+  await fileSystem.copyFile(`${storageDirectory}/${name}`, `${appDirectory}/${name}`);
+
+  expect(fs.readFileSync(`${appDirectory}/${name}`, 'utf8')).toBe('source');
+});
+
+test.each([
+  ['copyFile', () => fileSystem.copyFile(path, targetPath)],
+  ['writeText', () => fileSystem.writeText(targetPath, 'text')],
+])('%s rejects when the target cannot be flushed to storage', async (_method, writeTarget) => {
+  fs.writeFileSync(path, 'source');
+  pairfoldSystem.flushFile.mockRejectedValueOnce(createErrnoError('fsync', 'ENOSPC'));
+
+  await expect(writeTarget()).rejects.toMatchObject({ code: 'no_space' });
+  expect(pairfoldSystem.flushFile).toHaveBeenCalledWith(targetPath);
+});
+
+test('concurrent hashes leave one of the five pool threads to the state files', async () => {
+  const hashResult = createDeferred();
+  await blobUtil.hash.withImplementation(
+    () => hashResult.promise,
+    async () => {
+      const hashes = Array.from({ length: 8 }, () => fileSystem.computeMd5(path));
+      await flushPromises();
+      const startedCount = blobUtil.hash.mock.calls.length;
+      hashResult.resolve('md5');
+      await Promise.all(hashes);
+
+      expect(startedCount).toBe(4);
+    },
+  );
 });
 
 test('a refused delete rejects', async () => {

@@ -7,6 +7,7 @@ import { CancelledError, TransientError } from '@pairfold/domain';
 import { cacheDirectory, storageDirectory } from '../../__tests__/doubles/deviceDirectories';
 import { createErrnoError } from '../../__tests__/doubles/nativeMethod';
 import { reactNativeFs } from '../../__tests__/doubles/reactNativeFs';
+import { pairfoldSystem } from '../../__tests__/doubles/systemModules';
 import { startTestServer } from '../../__tests__/doubles/testServer';
 import { createDeviceHttpClient } from '../deviceHttpClient';
 import { SEGMENT_BYTES } from '../fileDownload';
@@ -56,6 +57,15 @@ test('a full disk is a file system error and not a network error', async () => {
   reactNativeFs.downloadFile.mockRejectedValueOnce(createErrnoError('write', 'ENOSPC'));
 
   await expect(runDownload(jest.fn())).rejects.toMatchObject({ code: 'no_space' });
+});
+
+test.each([
+  ['whole', () => runDownload((_request, response) => response.end('012345'))],
+  ['resumed', () => resumeDownload((_request, response) => response.writeHead(206).end('45'))],
+])('a %s download is flushed to storage', async (_kind, startDownload) => {
+  await startDownload();
+
+  expect(pairfoldSystem.flushFile).toHaveBeenCalledWith(targetPath);
 });
 
 test('an abort on a stalled connection rejects and keeps the bytes that arrived', async () => {
