@@ -74,5 +74,13 @@
             android:exported="false"
             android:foregroundServiceType="dataSync"
             tools:replace="android:foregroundServiceType" />
+
+        <!--
+            JobScheduler restores Auto Sync after a reboot without a receiver. From Android 15, a
+            dataSync service that starts just after the app receives BOOT_COMPLETED crashes it.
+        -->
+        <receiver android:name="app.notifee.core.NotificationAlarmReceiver" tools:node="remove" />
+        <receiver android:name="app.notifee.core.RebootBroadcastReceiver" tools:node="remove" />
+        <receiver android:name="com.transistorsoft.tsbackgroundfetch.BootReceiver" tools:node="remove" />
     </application>
 </manifest>
