@@ -28,5 +28,6 @@ export function ChipRow({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   chip: { maxWidth: '100%' },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.smallGap },
+  // `rowGap` keeps the `hitSlop` areas of two lines from overlapping.
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.smallGap, rowGap: spacing.gap },
 });

@@ -7,7 +7,7 @@ import { useTheme } from '../hooks/useTheme';
 import { Divider } from './Divider';
 import { SectionHeader } from './SectionHeader';
 
-export interface ListSection<Item> {
+interface ListSection<Item> {
   key: string;
   /** Omit it only in a list of one section. */
   title?: string;

@@ -13,6 +13,8 @@ export interface ModalProps extends PropsWithChildren, ModalHeaderProps {
   isVisible: boolean;
   /** Called for the hardware back button and for a press on the scrim. */
   onDismiss: () => void;
+  /** Prevents a dismissal, so that the result of the modal's action is not missed. */
+  isBusy?: boolean;
   /** Replaces `onDismiss` for a press on the scrim. */
   onScrimPress?: () => void;
   /** Called when the opening animation has ended. */
@@ -34,7 +36,8 @@ export function ModalFrame({
   variant,
   isVisible,
   onDismiss,
-  onScrimPress = onDismiss,
+  isBusy = false,
+  onScrimPress,
   onShown,
   onHidden,
   footer,
@@ -51,11 +54,17 @@ export function ModalFrame({
   const bottomInset = isSheet
     ? { paddingBottom: insets.bottom }
     : { marginBottom: insets.bottom + spacing.gap };
+  function requestDismissal(): void {
+    if (!isBusy) {
+      onDismiss();
+    }
+  }
+
   return (
     <Modal
       isVisible={isVisible}
-      onBackButtonPress={onDismiss}
-      onBackdropPress={onScrimPress}
+      onBackButtonPress={requestDismissal}
+      onBackdropPress={onScrimPress ?? requestDismissal}
       onModalShow={onShown}
       onModalHide={onHidden}
       {...ANIMATIONS[variant]}
@@ -84,7 +93,11 @@ export function ModalFrame({
           ]}
         >
           {isSheet && (
-            <SheetHandle dragOffset={dragOffset} durationMs={durationMs} onDismiss={onDismiss} />
+            <SheetHandle
+              dragOffset={dragOffset}
+              durationMs={durationMs}
+              onDismiss={requestDismissal}
+            />
           )}
           <ScrollView
             style={styles.scrollArea}

@@ -6,17 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../hooks/useFormatters';
+import { getProgressFraction } from '../services/queue/progressTracker';
 import { AppText } from './AppText';
 import { ProgressBar } from './ProgressBar';
-
-/** Falls back to the file count, because a run may transfer only empty files. */
-export function getProgressFraction(progress: SyncProgress): number {
-  const { transferredBytes, totalBytes, completedFileCount, totalFileCount } = progress;
-  if (totalBytes > 0) {
-    return Math.min(transferredBytes / totalBytes, 1);
-  }
-  return totalFileCount > 0 ? completedFileCount / totalFileCount : 0;
-}
 
 function describeActivity(t: TFunction, { phase, currentTransfer }: SyncProgress): string {
   if (currentTransfer) {
@@ -30,7 +22,7 @@ function describeActivity(t: TFunction, { phase, currentTransfer }: SyncProgress
 export function TransferProgress({ progress }: { progress: SyncProgress }): ReactElement {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
-  const fraction = progress.totalFileCount > 0 ? getProgressFraction(progress) : null;
+  const fraction = getProgressFraction(progress);
   return (
     <View style={styles.container}>
       <View style={styles.labels}>

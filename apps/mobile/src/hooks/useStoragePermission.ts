@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useAppStore } from './useAppStore';
 import { useServices } from './useServices';
@@ -13,14 +14,17 @@ export function useStoragePermission(onGranted?: () => void): StoragePermission 
   const { device } = useServices();
   const hasPermission = useAppStore('device', (state) => state.hasStoragePermission);
   const settingsRequest = useMutation({ mutationFn: () => device.openStorageSettings() });
-  const permissionRequest = useMutation({
-    mutationFn: () => device.requestStoragePermission(),
-    onSuccess: (isGranted) => {
-      if (isGranted) {
-        onGranted?.();
-      }
-    },
-  });
+  const permissionRequest = useMutation({ mutationFn: () => device.requestStoragePermission() });
+
+  // A grant in the system settings arrives through the store, not as the result of a request.
+  const isRequestGranted = hasPermission && !permissionRequest.isIdle;
+  const notifyGranted = useEffectEvent(() => onGranted?.());
+  useEffect(() => {
+    if (isRequestGranted) {
+      notifyGranted();
+    }
+  }, [isRequestGranted]);
+
   const isDenied = permissionRequest.data === false || permissionRequest.isError;
   const missingStatus = isDenied ? 'denied' : 'not_requested';
   return {

@@ -1,4 +1,5 @@
 import type { EpochMs, IsoDateTime } from '@pairfold/domain';
+import { secondsInHour, secondsInMinute } from 'date-fns/constants';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
@@ -31,9 +32,6 @@ export interface Formatters {
   formatAge: (timestamp: Timestamp) => string;
 }
 
-const SECONDS_PER_MINUTE = 60;
-const SECONDS_PER_HOUR = 3600;
-
 /** Constructing `Intl` objects is slow on Hermes, so the app shares one result per language. */
 export function createFormatters(
   t: TFunction,
@@ -56,13 +54,13 @@ export function createFormatters(
   });
 
   function formatDuration(seconds: number): string {
-    if (seconds < SECONDS_PER_MINUTE) {
+    if (seconds < secondsInMinute) {
       return t('common.time.seconds', { value: Math.ceil(seconds) });
     }
-    if (seconds < SECONDS_PER_HOUR) {
-      return t('common.time.minutes', { value: Math.round(seconds / SECONDS_PER_MINUTE) });
+    if (seconds < secondsInHour) {
+      return t('common.time.minutes', { value: Math.round(seconds / secondsInMinute) });
     }
-    return t('common.time.hours', { value: Math.round(seconds / SECONDS_PER_HOUR) });
+    return t('common.time.hours', { value: Math.round(seconds / secondsInHour) });
   }
 
   function formatTime(timestamp: Timestamp): string {
@@ -82,10 +80,10 @@ export function createFormatters(
 
   function formatAge(timestamp: Timestamp): string {
     const seconds = differenceInSeconds(Date.now(), timestamp);
-    if (seconds < SECONDS_PER_MINUTE) {
+    if (seconds < secondsInMinute) {
       return t('common.time.justNow');
     }
-    if (seconds < SECONDS_PER_HOUR || isToday(timestamp)) {
+    if (seconds < secondsInHour || isToday(timestamp)) {
       return t('common.time.ago', { duration: formatDuration(seconds) });
     }
     return formatDay(timestamp);

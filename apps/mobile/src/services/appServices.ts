@@ -7,6 +7,7 @@ import type {
   DriveFile,
   DriveQuota,
   FolderPair,
+  HeldDeletion,
   LogEntry,
   Settings,
 } from '@pairfold/domain';
@@ -46,7 +47,7 @@ export interface PairService {
   checkLocations(locations: PairLocations, editedPairId?: string): LocationCheck;
   /** Rejects a duplicate, and a type that the location does not allow. Starts no run. */
   addPair(draft: PairDraft): Promise<FolderPair>;
-  /** Stops the pair's run first. A new `remoteFolderId` assigns the pair to the current account. */
+  /** Stops the pair's run first. Any `remoteFolderId` assigns the pair to the current account. */
   updatePair(
     pairId: string,
     changes: Partial<PairDraft & Pick<FolderPair, 'filters'>>,
@@ -74,7 +75,8 @@ export interface DecisionService {
   answerConflict(choice: ConflictChoice, applyToAll: boolean): void;
   /** Closes the dialog, which skips the remaining conflicts. */
   dismissConflicts(): void;
-  answerDeletions(pairId: string, choice: DeletionChoice): Promise<void>;
+  /** Covers only `deletions`, which must be the ones that the user has seen. */
+  answerDeletions(pairId: string, deletions: HeldDeletion[], choice: DeletionChoice): Promise<void>;
   retransferMissingFiles(pairId: string, relativePaths: string[]): Promise<void>;
 }
 

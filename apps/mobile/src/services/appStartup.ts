@@ -93,7 +93,9 @@ export function registerStartupHandlers(
   function handleAccountChange({ status }: AccountState, previous: AccountState): void {
     if (status === 'signed_in' && previous.status === 'signing_in') {
       void errorLog.runGuarded('handleSignIn', handleSignIn);
-    } else if (status === 'signed_out') {
+    } else if (status === 'signed_out' && previous.status === 'signed_in') {
+      // A job can have started while the sign-out waited for the others to stop.
+      void queue.abortJobs('stopped');
       stores.configuration.getState().pairs.forEach(({ id }) => prompter.cancelPrompts(id));
     }
   }

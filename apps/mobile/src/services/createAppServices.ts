@@ -65,7 +65,7 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
     account,
     pairs: createPairService(context, syncServices),
     sync,
-    decisions: createDecisionService(stores, queue, prompter),
+    decisions: createDecisionService(queue, prompter),
     settings: createSettingsService(context, syncServices),
     localDirectories: createLocalDirectoryService(context),
     drive: createDriveService(context),

@@ -3,7 +3,7 @@ import { FileSystemError, type IsoDateTime } from '@pairfold/domain';
 const MAX_RECORD_COUNT = 50;
 
 /** Omits the error's message, which can contain file names, URLs and tokens. */
-export interface ErrorRecord {
+interface ErrorRecord {
   at: IsoDateTime;
   operation: string;
   errorName: string;

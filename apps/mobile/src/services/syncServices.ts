@@ -19,17 +19,20 @@ export interface SyncServices extends RunnerServices {
 
 export function createSyncServices(context: ServiceContext): SyncServices {
   const runnerServices: RunnerServices = {
-    reports: createReportPublisher(context.stores.reports),
-    prompter: createConflictPrompter(context.stores),
+    reports: createReportPublisher(context.stores),
+    prompter: createConflictPrompter(context.stores, (pairId, conflictAnswers) => {
+      void queue.enqueuePair(pairId, { trigger: 'manual', decisions: { conflictAnswers } });
+    }),
     alerts: createAlertService(context),
     progress: createProgressTracker(context.stores.progress),
     foregroundService: createForegroundService(context),
     permissions: createSyncPermissions(context),
   };
   const runner = createJobRunner(context, runnerServices);
+  const queue = createSyncQueue(context, runner, runnerServices.reports);
   return {
     ...runnerServices,
-    queue: createSyncQueue(context, runner, runnerServices.reports),
+    queue,
     cleanup: createPairCleanup(context, runnerServices),
     schedule: createAutoSyncSchedule(context),
   };

@@ -21,7 +21,7 @@ export interface BackgroundState {
   unfinishedCycle: AutoSyncCycle | null;
   notifiedProblemsByPairId: Record<string, NotifiedProblems>;
   hasRequestedNotifications: boolean;
-  /** Restored pairs whose first run creates the local root if this phone lacks it. */
+  /** Restored pairs whose local root the next run creates, if this phone lacks it. */
   restoredRootPairIds: string[];
   lastPrunedAt: IsoDateTime | null;
 }

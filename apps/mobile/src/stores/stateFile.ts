@@ -1,7 +1,7 @@
 import { getBaseName, getParentPath, type FileSystem } from '@pairfold/domain';
 
 /** One logical file, stored so that a kill, a full disk or a damaged copy loses nothing. */
-export interface StateFile {
+interface StateFile {
   /**
    * Resolves with the newest copy for which `parseText` does not return null, or with null when
    * there is none. Rejects when a copy exists and cannot be read, because its content is unknown.

@@ -8,9 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useModal } from '../../hooks/useModal';
-import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
 import { Dialog } from '../Dialog';
+import { ModalActions } from '../ModalActions';
 import { Notice } from '../Notice';
 import { TextField } from '../TextField';
 import { validateDirectoryName, type DirectoryNameError } from './validateDirectoryName';
@@ -41,7 +40,6 @@ export function NewDirectoryDialog<Directory>({
     defaultValues: { name: '' },
   });
   const creation = useMutation({ mutationFn: createDirectory });
-  const isBusy = creation.isPending || !modalProps.isVisible;
 
   function describeError(error: FieldError | undefined): string | undefined {
     return error && t(`common.newDirectory.nameError.${error.message as NameErrorCode}`);
@@ -56,7 +54,7 @@ export function NewDirectoryDialog<Directory>({
   }
 
   function submitForm(): void {
-    if (!isBusy) {
+    if (modalProps.isVisible && !creation.isPending) {
       void handleSubmit(({ name }) => creation.mutate(name.trim(), { onSuccess: handleResult }))();
     }
   }
@@ -64,6 +62,7 @@ export function NewDirectoryDialog<Directory>({
   return (
     <Dialog
       {...modalProps}
+      isBusy={creation.isPending}
       icon={FolderPlus}
       title={t('common.newDirectory.title')}
       subtitle={t('common.newDirectory.location', { name: parentName })}
@@ -71,20 +70,13 @@ export function NewDirectoryDialog<Directory>({
       onShown={() => setFocus('name')}
       onScrimPress={formState.isDirty ? () => Keyboard.dismiss() : undefined}
       footer={
-        <ButtonRow>
-          <Button
-            label={t('common.cancel')}
-            variant="tonal"
-            tone="neutral"
-            onPress={modalProps.onDismiss}
-          />
-          <Button
-            label={t('common.newDirectory.create')}
-            isDisabled={!formState.isValid}
-            isBusy={creation.isPending}
-            onPress={submitForm}
-          />
-        </ButtonRow>
+        <ModalActions
+          label={t('common.newDirectory.create')}
+          isDisabled={!formState.isValid}
+          isBusy={creation.isPending}
+          onPress={submitForm}
+          onCancel={modalProps.onDismiss}
+        />
       }
     >
       <Controller

@@ -1,4 +1,9 @@
-import { RETENTION_DAYS, type DeletionChoice, type SyncSide } from '@pairfold/domain';
+import {
+  RETENTION_DAYS,
+  type DeletionChoice,
+  type HeldDeletion,
+  type SyncSide,
+} from '@pairfold/domain';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,32 +14,31 @@ import { useModal } from '../../hooks/useModal';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServices } from '../../hooks/useServices';
 
-interface DeletionScope {
-  /** The sides that would lose files. */
-  sides: SyncSide[];
-  fileCount: number;
-}
-
-interface DeleteDialogProps extends DeletionScope {
+interface DeleteDialogProps {
+  deletions: HeldDeletion[];
   onConfirmed: () => void;
   onClosed: () => void;
 }
 
-function DeleteDialog({
-  sides,
-  fileCount,
-  onConfirmed,
-  onClosed,
-}: DeleteDialogProps): ReactElement {
+interface DeletionActionsProps {
+  pairId: string;
+  deletions: HeldDeletion[];
+}
+
+function listAffectedSides(deletions: HeldDeletion[]): SyncSide[] {
+  return [...new Set(deletions.map(({ side }) => side))];
+}
+
+function DeleteDialog({ deletions, onConfirmed, onClosed }: DeleteDialogProps): ReactElement {
   const { t } = useTranslation();
   const { modalProps, closeModal } = useModal(onClosed);
   return (
     <ConfirmDialog
       {...modalProps}
-      title={t('deletionReview.confirmation.title', { count: fileCount })}
+      title={t('deletionReview.confirmation.title', { count: deletions.length })}
       icon={Trash2}
       tone="error"
-      message={sides
+      message={listAffectedSides(deletions)
         .map((side) => t(`deletionReview.${side}.recovery`, { days: RETENTION_DAYS }))
         .join('\n')}
       confirmLabel={t('deletionReview.confirmation.action')}
@@ -43,40 +47,37 @@ function DeleteDialog({
   );
 }
 
-export function DeletionActions({
-  pairId,
-  sides,
-  fileCount,
-}: DeletionScope & { pairId: string }): ReactElement {
+export function DeletionActions({ pairId, deletions }: DeletionActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { decisions } = useServices();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  // A snapshot, because a run can hold more deletions while the dialog is open.
+  const [dialogDeletions, setDialogDeletions] = useState<HeldDeletion[] | null>(null);
+  const sides = listAffectedSides(deletions);
   const onlySide = sides.length === 1 ? sides[0] : undefined;
 
-  function answerDeletions(choice: DeletionChoice): void {
+  function answerDeletions(shownDeletions: HeldDeletion[], choice: DeletionChoice): void {
     navigation.goBack();
-    void decisions.answerDeletions(pairId, choice);
+    void decisions.answerDeletions(pairId, shownDeletions, choice);
   }
 
   return (
     <>
       <Button
         label={onlySide ? t(`deletionReview.${onlySide}.keep`) : t('deletionReview.keepAll')}
-        onPress={() => answerDeletions('keep')}
+        onPress={() => answerDeletions(deletions, 'keep')}
       />
       <Button
-        label={t('deletionReview.delete', { count: fileCount })}
+        label={t('deletionReview.delete', { count: deletions.length })}
         variant="tonal"
         tone="error"
-        onPress={() => setIsDialogOpen(true)}
+        onPress={() => setDialogDeletions(deletions)}
       />
-      {isDialogOpen && (
+      {dialogDeletions && (
         <DeleteDialog
-          sides={sides}
-          fileCount={fileCount}
-          onConfirmed={() => answerDeletions('delete')}
-          onClosed={() => setIsDialogOpen(false)}
+          deletions={dialogDeletions}
+          onConfirmed={() => answerDeletions(dialogDeletions, 'delete')}
+          onClosed={() => setDialogDeletions(null)}
         />
       )}
     </>

@@ -1,4 +1,3 @@
-import type { SyncSide } from '@pairfold/domain';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,13 +12,10 @@ import { DeletionActions } from './DeletionActions';
 import { DeletionList } from './DeletionList';
 import { DeletionSummary } from './DeletionSummary';
 
-const SIDES: SyncSide[] = ['local', 'remote'];
-
 export function DeletionReviewScreen({ route }: RootScreenProps<'DeletionReview'>): ReactElement {
   const { t } = useTranslation();
   const { pairId } = route.params;
   const { heldDeletions, fileCount } = usePairReport(pairId);
-  const affectedSides = SIDES.filter((side) => heldDeletions.some((item) => item.side === side));
   const [directoryStack, setDirectoryStack] = useState<string[]>([]);
   const directoryPath = directoryStack.at(-1) ?? '';
   const isAtRoot = directoryStack.length === 0;
@@ -53,11 +49,7 @@ export function DeletionReviewScreen({ route }: RootScreenProps<'DeletionReview'
   return (
     <Screen
       header={header}
-      footer={
-        isAtRoot && (
-          <DeletionActions pairId={pairId} sides={affectedSides} fileCount={heldDeletions.length} />
-        )
-      }
+      footer={isAtRoot && <DeletionActions pairId={pairId} deletions={heldDeletions} />}
     >
       <DeletionList
         key={directoryPath}

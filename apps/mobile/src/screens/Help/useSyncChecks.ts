@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import Bell from 'lucide-react-native/icons/bell';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
@@ -14,6 +13,7 @@ import { useSaveMutation } from '../../hooks/useSaveMutation';
 import { useServices } from '../../hooks/useServices';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useStoragePermission } from '../../hooks/useStoragePermission';
+import { useSystemRequest } from '../../hooks/useSystemRequest';
 
 interface CheckResult {
   status: string;
@@ -24,14 +24,6 @@ interface CheckResult {
 export interface SyncCheck extends CheckResult {
   title: string;
   icon: IconComponent;
-}
-
-/** Wraps `request` so that a rejection, such as for a missing settings page, is reported. */
-function useSystemRequest(request: () => Promise<void>): () => void {
-  const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
-  return useMutation({ mutationFn: request, onError: () => showSnackbar(t('help.fixFailed')) })
-    .mutate;
 }
 
 function useStorageCheck(): CheckResult {

@@ -12,9 +12,9 @@ export interface StorageOption {
 }
 
 /** Primary storage is always first. */
-export type StorageOptions = [StorageOption, ...StorageOption[]];
+type StorageOptions = [StorageOption, ...StorageOption[]];
 
-export interface BrowserLocation {
+interface BrowserLocation {
   storageKey: string;
   /** Absolute paths of the opened directories below the storage's root, outermost first. */
   openedPaths: string[];

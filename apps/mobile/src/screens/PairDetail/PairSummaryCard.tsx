@@ -1,4 +1,4 @@
-import type { FolderPair, SyncRun } from '@pairfold/domain';
+import type { FolderPair } from '@pairfold/domain';
 import { spacing } from '@pairfold/theme';
 import Cloud from 'lucide-react-native/icons/cloud';
 import type { ReactElement } from 'react';
@@ -17,15 +17,12 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLastRun, usePairReport } from '../../hooks/usePair';
 import { usePairLabels } from '../../hooks/usePairLabels';
+import { countChanges } from '../../services/queue/runHistory';
 import { PairActions } from './PairActions';
 
 interface PairSummaryCardProps {
   pair: FolderPair;
   onRemove: () => void;
-}
-
-function countChanges(run: SyncRun): number {
-  return run.uploaded + run.downloaded + run.deleted + run.moved + run.changedDirectories;
 }
 
 function PairProgress({ pairId }: { pairId: string }): ReactElement | null {

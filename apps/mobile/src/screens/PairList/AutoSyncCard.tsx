@@ -1,5 +1,6 @@
 import type { Settings } from '@pairfold/domain';
 import { spacing } from '@pairfold/theme';
+import { minutesInHour } from 'date-fns/constants';
 import type { TFunction } from 'i18next';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
@@ -18,16 +19,14 @@ import { LiveProgress } from './LiveProgress';
 import { OverdueNotice } from './OverdueNotice';
 import { StoragePermissionNotice } from './StoragePermissionNotice';
 
-const MINUTES_PER_HOUR = 60;
-
 function describeSchedule(
   t: TFunction,
   { intervalMinutes, wifiOnly, chargingOnly }: Settings,
 ): string {
   return joinDetails(
-    intervalMinutes < MINUTES_PER_HOUR
+    intervalMinutes < minutesInHour
       ? t('pairList.autoSync.everyMinutes', { value: intervalMinutes })
-      : t('pairList.autoSync.everyHours', { count: intervalMinutes / MINUTES_PER_HOUR }),
+      : t('pairList.autoSync.everyHours', { count: intervalMinutes / minutesInHour }),
     wifiOnly && t('pairList.autoSync.wifiOnly'),
     chargingOnly && t('pairList.autoSync.chargingOnly'),
   );

@@ -10,6 +10,7 @@ import { InlineRow } from '../../components/InlineRow';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useSaveMutation } from '../../hooks/useSaveMutation';
 import { useServices } from '../../hooks/useServices';
+import { useSystemRequest } from '../../hooks/useSystemRequest';
 
 /** Offers Auto Sync, and once that is on, to lift the battery restriction. */
 export function AutoSyncOffer(): ReactElement | null {
@@ -25,6 +26,7 @@ export function AutoSyncOffer(): ReactElement | null {
     settings.updateSettings({ autoSync: true }),
   );
   const { mutate: dismissOffer } = useSaveMutation(() => settings.dismissAutoSyncOffer());
+  const openBatterySettings = useSystemRequest(() => device.openBatterySettings());
   if (isDismissed || (isAutoSyncOn && !isBatteryRestricted)) {
     return null;
   }
@@ -50,7 +52,7 @@ export function AutoSyncOffer(): ReactElement | null {
           label={t(`pairList.offer.${offer}.action`)}
           variant="tonal"
           size="small"
-          onPress={isAutoSyncOn ? () => void device.openBatterySettings() : enableAutoSync}
+          onPress={isAutoSyncOn ? openBatterySettings : enableAutoSync}
         />
       </ButtonRow>
     </Card>

@@ -17,7 +17,6 @@ import { AppText } from '../../components/AppText';
 import { IconLabel, type IconLabelProps } from '../../components/IconLabel';
 import { ProgressBar } from '../../components/ProgressBar';
 import { RotatingSyncIcon } from '../../components/RotatingSyncIcon';
-import { getProgressFraction } from '../../components/TransferProgress';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMinuteTick } from '../../hooks/useMinuteTick';
@@ -27,6 +26,7 @@ import {
   usePairCondition,
   type PairCondition,
 } from '../../hooks/usePairCondition';
+import { getProgressFraction } from '../../services/queue/progressTracker';
 
 const CONDITION_APPEARANCES: Record<PairCondition, Pick<IconLabelProps, 'icon' | 'color'>> = {
   disabled: { icon: CirclePause, color: 'textSecondary' },

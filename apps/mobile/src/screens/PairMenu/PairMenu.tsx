@@ -1,6 +1,7 @@
 import type { FolderPair } from '@pairfold/domain';
 import type { ReactElement } from 'react';
 
+import { useServices } from '../../hooks/useServices';
 import { SyncTypeSheet } from '../SyncType/SyncTypeSheet';
 import { PairActionSheet, type PairMenuStep } from './PairActionSheet';
 import { RemovePairDialog } from './RemovePairDialog';
@@ -18,6 +19,8 @@ interface PairMenuProps extends PairMenuState {
 
 /** A pair's menu, or the sheet or dialog that one of its items opens. */
 export function PairMenu({ pair, step, onChange }: PairMenuProps): ReactElement {
+  const { pairs } = useServices();
+
   function closeMenu(): void {
     onChange(null);
   }
@@ -32,7 +35,14 @@ export function PairMenu({ pair, step, onChange }: PairMenuProps): ReactElement 
         />
       );
     case 'sync_type':
-      return <SyncTypeSheet locations={pair} editedPair={pair} onClosed={closeMenu} />;
+      return (
+        <SyncTypeSheet
+          locations={pair}
+          editedPair={pair}
+          savePair={(syncType) => pairs.updatePair(pair.id, { syncType })}
+          onClosed={closeMenu}
+        />
+      );
     case 'removal':
       return <RemovePairDialog pair={pair} onClosed={closeMenu} />;
   }

@@ -14,6 +14,7 @@ import { ScrollContent } from '../../components/Screen';
 import { usePair } from '../../hooks/usePair';
 import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/routes';
+import type { PairDraft } from '../../services/appServices';
 import { SyncTypeSheet } from '../SyncType/SyncTypeSheet';
 import { useRemoteLocation } from './useRemoteLocation';
 
@@ -36,8 +37,9 @@ export function RemotePickerScreen({
   route,
 }: RootScreenProps<'RemotePicker'>): ReactElement {
   const { t } = useTranslation();
-  const { drive } = useServices();
-  const editedPair = usePair(route.params.editedPairId);
+  const { drive, pairs } = useServices();
+  const { localSelection, editedPairId } = route.params;
+  const editedPair = usePair(editedPairId);
   const { selection, ...location } = useRemoteLocation(editedPair?.remoteFolderId);
   const [openModal, setOpenModal] = useState<'new_directory' | 'sync_type' | null>(null);
   const rootName = t('pair.driveRoot');
@@ -47,6 +49,10 @@ export function RemotePickerScreen({
     onSelect: (): void => setOpenModal('sync_type'),
     onNewDirectory: (): void => setOpenModal('new_directory'),
   };
+
+  function savePair(draft: PairDraft): Promise<unknown> {
+    return editedPair ? pairs.updatePair(editedPair.id, draft) : pairs.addPair(draft);
+  }
 
   return (
     <PickerLayout
@@ -86,8 +92,9 @@ export function RemotePickerScreen({
       )}
       {selection && openModal === 'sync_type' && (
         <SyncTypeSheet
-          locations={{ ...route.params.localSelection, ...selection }}
+          locations={{ ...localSelection, ...selection }}
           editedPair={editedPair}
+          savePair={(syncType) => savePair({ ...localSelection, ...selection, syncType })}
           onClosed={() => setOpenModal(null)}
           onSaved={() => navigation.popTo('Tabs', { screen: 'PairList' })}
         />

@@ -47,7 +47,10 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): React
             tone="tertiary"
             title={t('restore.empty.title')}
             message={t('restore.empty.message')}
-            action={{ label: t('restore.empty.action'), onPress: () => navigation.goBack() }}
+            action={{
+              label: t('restore.empty.action'),
+              onPress: () => navigation.popTo('Tabs', { screen: 'Settings' }),
+            }}
           />
         </ScrollContent>
       );

@@ -1,4 +1,5 @@
 import { INTERVAL_MINUTES_OPTIONS, type Settings } from '@pairfold/domain';
+import { minutesInHour } from 'date-fns/constants';
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import Timer from 'lucide-react-native/icons/timer';
 import Wifi from 'lucide-react-native/icons/wifi';
@@ -12,8 +13,6 @@ import { useSaveMutation } from '../../hooks/useSaveMutation';
 import { useServices } from '../../hooks/useServices';
 import { ChoiceRow } from './ChoiceRow';
 
-const MINUTES_PER_HOUR = 60;
-
 export function SyncSettings(): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
@@ -24,9 +23,9 @@ export function SyncSettings(): ReactElement {
   const intervalOptions = INTERVAL_MINUTES_OPTIONS.map((minutes) => ({
     value: minutes,
     label:
-      minutes < MINUTES_PER_HOUR
+      minutes < minutesInHour
         ? t('settings.interval.minutes', { count: minutes })
-        : t('settings.interval.hours', { count: minutes / MINUTES_PER_HOUR }),
+        : t('settings.interval.hours', { count: minutes / minutesInHour }),
   }));
   return (
     <RowGroup>

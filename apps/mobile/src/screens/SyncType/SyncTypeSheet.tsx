@@ -13,8 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
+import { ModalActions } from '../../components/ModalActions';
 import { Notice } from '../../components/Notice';
 import { RadioRow } from '../../components/RadioRow';
 import { SaveFailedNotice } from '../../components/SaveFailedNotice';
@@ -22,7 +21,7 @@ import { SYNC_TYPE_APPEARANCES } from '../../components/syncAppearances';
 import { useModal } from '../../hooks/useModal';
 import { usePairLabels } from '../../hooks/usePairLabels';
 import { useServices } from '../../hooks/useServices';
-import type { PairDraft, PairLocations } from '../../services/appServices';
+import type { PairLocations } from '../../services/appServices';
 import { LocationNotices } from './LocationNotices';
 
 /** Allowed for every location, and never deletes a file. */
@@ -32,20 +31,16 @@ interface SyncTypeSheetProps {
   locations: PairLocations;
   /** Undefined when the sheet creates a pair. */
   editedPair: FolderPair | undefined;
+  savePair: (syncType: SyncType) => Promise<unknown>;
   onClosed: () => void;
   /** Called after `onClosed`. */
   onSaved?: () => void;
 }
 
-/** Copies by name, because `locations` may be a whole pair whose other fields are out of date. */
-function createDraft(locations: PairLocations, syncType: SyncType): PairDraft {
-  const { localUri, localStorage, remoteFolderId, remotePath, remoteAncestorIds } = locations;
-  return { localUri, localStorage, remoteFolderId, remotePath, remoteAncestorIds, syncType };
-}
-
 export function SyncTypeSheet({
   locations,
   editedPair,
+  savePair,
   onClosed,
   onSaved,
 }: SyncTypeSheetProps): ReactElement {
@@ -56,48 +51,27 @@ export function SyncTypeSheet({
   const [selectedType, setSelectedType] = useState(editedPair?.syncType ?? DEFAULT_SYNC_TYPE);
   // Checked once: after the save, a new pair would be a duplicate of itself.
   const [locationCheck] = useState(() => pairs.checkLocations(locations, editedPair?.id));
-  const saving = useMutation({
-    mutationFn: async () => {
-      const draft = createDraft(locations, selectedType);
-      await (editedPair ? pairs.updatePair(editedPair.id, draft) : pairs.addPair(draft));
-    },
-    onSuccess: () => closeModal(onSaved),
-  });
+  const saving = useMutation({ mutationFn: savePair, onSuccess: () => closeModal(onSaved) });
   const changesToTwoWay = editedPair && !isTwoWay(editedPair.syncType) && isTwoWay(selectedType);
-
-  function dismissUnlessSaving(): void {
-    if (!saving.isPending) {
-      closeModal();
-    }
-  }
 
   return (
     <BottomSheet
       {...modalProps}
-      onDismiss={dismissUnlessSaving}
+      isBusy={saving.isPending}
       title={t('syncType.title')}
       subtitle={describeLocations(locations)}
       footer={
         <>
           {saving.isError && <SaveFailedNotice />}
-          <ButtonRow>
-            <Button
-              label={t('common.cancel')}
-              variant="tonal"
-              tone="neutral"
-              isDisabled={saving.isPending}
-              onPress={dismissUnlessSaving}
-            />
-            <Button
-              label={t('common.save')}
-              isDisabled={
-                locationCheck.isDuplicate ||
-                !isSyncTypeAllowed(selectedType, locations.localStorage)
-              }
-              isBusy={saving.isPending || saving.isSuccess}
-              onPress={saving.mutate}
-            />
-          </ButtonRow>
+          <ModalActions
+            label={t('common.save')}
+            isDisabled={
+              locationCheck.isDuplicate || !isSyncTypeAllowed(selectedType, locations.localStorage)
+            }
+            isBusy={saving.isPending || saving.isSuccess}
+            onPress={() => saving.mutate(selectedType)}
+            onCancel={modalProps.onDismiss}
+          />
         </>
       }
     >

@@ -5,7 +5,7 @@ import type { Session } from './sessionStore';
 /** A token this close to its expiry could expire before the request reaches the drive. */
 const EXPIRY_MARGIN_MS = 60_000;
 
-export interface AccessTokenProviderOptions {
+interface AccessTokenProviderOptions {
   getSession: () => Session | null;
   /** Replaces the token of `session` in place. */
   refreshSession: (session: Session) => Promise<void>;

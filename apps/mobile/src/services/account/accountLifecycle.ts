@@ -16,7 +16,7 @@ export const SIGNED_OUT_STATE: AccountState = {
   notice: null,
 };
 
-export interface AccountLifecycleOptions extends SignInDependencies {
+interface AccountLifecycleOptions extends SignInDependencies {
   secureStore: SecureStore;
   accountStore: StoreApi<AccountState>;
   /** Aborts every run, and resolves when they have ended. Must not reject. */

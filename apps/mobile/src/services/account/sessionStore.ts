@@ -7,7 +7,7 @@ import type { SecureStore } from '../../ports/secureStore';
 const SESSION_KEY = 'session';
 const FORMAT_VERSION = 1;
 
-export interface SessionToken {
+interface SessionToken {
   accessToken: string;
   tokenExpiresAt: IsoDateTime;
 }
@@ -18,13 +18,13 @@ export interface Session extends SessionToken {
   plan: AccountPlan;
 }
 
-export interface SessionRecord {
+interface SessionRecord {
   session: Session | null;
   /** Lets the Account screen explain a sign-out that happened in an earlier process. */
   isRefreshRefused: boolean;
 }
 
-export interface SessionStore {
+interface SessionStore {
   /** Rejects when the keystore cannot be read. */
   readRecord(): Promise<SessionRecord>;
   writeSession(session: Session): Promise<void>;

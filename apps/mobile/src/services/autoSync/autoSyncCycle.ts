@@ -1,10 +1,14 @@
 import type { IsoDateTime } from '@pairfold/domain';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { AutoSyncCycle } from '../../stores/backgroundStore';
 import { listSyncablePairs } from '../pairs/pairRecords';
 import type { SyncQueue } from '../queue/syncQueue';
 import type { ServiceContext } from '../serviceContext';
 import { getRemainingIntervalMs, scheduleNextTrigger } from './triggerTiming';
+
+/** A carrier can mark cellular data as unmetered, so Android may fire this trigger without Wi-Fi. */
+const WIFI_RETRY_DELAY_MS = 15 * millisecondsInMinute;
 
 /** Least recently started first, so that pairs which fill every window cannot starve the rest. */
 function sortByLatestRun({ stores }: ServiceContext, pairIds: string[]): string[] {
@@ -38,16 +42,21 @@ async function runCycle(
 ): Promise<void> {
   let remainingPairIds = sortByLatestRun(context, pendingPairIds);
   saveCycle(context, startedAt, remainingPairIds);
-  await Promise.all(
+  const outcomes = await Promise.all(
     remainingPairIds.map(async (pairId) => {
-      if ((await queue.enqueuePair(pairId, { trigger: 'auto' })) === 'ended') {
+      const outcome = await queue.enqueuePair(pairId, { trigger: 'auto' });
+      if (outcome === 'ended') {
         remainingPairIds = remainingPairIds.filter((id) => id !== pairId);
         saveCycle(context, startedAt, remainingPairIds);
       }
+      return outcome;
     }),
   );
-  if (remainingPairIds.length > 0) {
+
+  if (outcomes.includes('deferred')) {
     await scheduleNextTrigger(context);
+  } else if (outcomes.includes('waiting')) {
+    await scheduleNextTrigger(context, WIFI_RETRY_DELAY_MS);
   }
 }
 

@@ -9,7 +9,7 @@ import { runDueCycle } from './autoSyncCycle';
 const DEADLINE_MS = 45_000;
 const CHECKPOINT_TIMEOUT_MS = 4000;
 
-export interface BackgroundTask {
+interface BackgroundTask {
   /** Resolves when the triggers that are being handled now have ended. */
   waitUntilIdle(): Promise<unknown>;
 }

@@ -102,7 +102,8 @@ export function createConfigBackupService(
     },
 
     async restoreBackup(backup) {
-      await consumers.queue.runWhileStopped('all', () => replaceConfiguration(backup));
+      const pairIds = stores.configuration.getState().pairs.map(({ id }) => id);
+      await consumers.queue.runWhileStopped(pairIds, () => replaceConfiguration(backup));
       await applySettings(context, consumers);
     },
   };

@@ -1,4 +1,4 @@
-import { isTwoWay, type BackupPair, type FolderPair } from '@pairfold/domain';
+import { isTwoWay, type BackupPair } from '@pairfold/domain';
 
 import type { ServiceContext } from '../serviceContext';
 
@@ -16,18 +16,21 @@ export function recordRestoredRoots(
   persisted.background.store.setState({ restoredRootPairIds });
 }
 
-/** Acts once for each recorded pair, as soon as the storage permission allows it. */
-export async function createRestoredRoot(
-  { persisted, storageAccess, fileSystem, errorLog }: ServiceContext,
-  pair: FolderPair,
-): Promise<void> {
-  const isRecorded = persisted.background.store.getState().restoredRootPairIds.includes(pair.id);
-  if (!isRecorded || !(await storageAccess.hasPermission())) {
+/**
+ * Call before any pair runs. All roots are created together, while no pair has a FileIndex: a
+ * later one could recreate another pair's missing root, empty, as its parent directory.
+ */
+export async function createRestoredRoots(context: ServiceContext): Promise<void> {
+  const { stores, persisted, storageAccess, fileSystem, errorLog } = context;
+  const { restoredRootPairIds } = persisted.background.store.getState();
+  if (restoredRootPairIds.length === 0 || !(await storageAccess.hasPermission())) {
     return;
   }
-  // The record must be gone from the disk before the run can write a FileIndex.
-  await persisted.background.saveChange(({ restoredRootPairIds }) => ({
-    restoredRootPairIds: restoredRootPairIds.filter((pairId) => pairId !== pair.id),
-  }));
-  await errorLog.runGuarded('createRestoredRoot', () => fileSystem.createDirectory(pair.localUri));
+  for (const { id, localUri } of stores.configuration.getState().pairs) {
+    if (restoredRootPairIds.includes(id)) {
+      await errorLog.runGuarded('createRestoredRoot', () => fileSystem.createDirectory(localUri));
+    }
+  }
+  // The record must be gone from the disk before a run can write a FileIndex.
+  await persisted.background.saveChange(() => ({ restoredRootPairIds: [] }));
 }

@@ -6,7 +6,7 @@ import type { AppStores, ConflictPrompt } from '../../stores/appStores';
 import { getConflictKey } from './conflictKey';
 
 /** The conflicts of one pair that the dialog asks in a row. */
-export interface ConflictBatch {
+interface ConflictBatch {
   pairId: string;
   conflicts: Conflict[];
   answers: ConflictAnswer[];
@@ -14,11 +14,12 @@ export interface ConflictBatch {
 
 /** Drives the Conflict dialog, one pair after another. */
 export interface ConflictPrompter {
-  /** Asks the reported conflicts that have not been asked since `resetAskedConflicts`. */
+  /** Call when a run starts. A follow-up run does not ask the skipped conflicts again. */
+  prepareRun(pairId: string, isFollowUp: boolean): void;
+  /** Call when a run reports. Asks each conflict once, or applies the run's `applyToAll` choice. */
   promptNewConflicts(pairId: string): void;
-  resetAskedConflicts(pairId: string): void;
-  /** Returns the batch once `choice` has completed it. */
-  recordChoice(choice: ConflictChoice, applyToAll: boolean): ConflictBatch | null;
+  promptAllConflicts: (pairId: string) => void;
+  recordChoice: (choice: ConflictChoice, applyToAll: boolean) => void;
   /** Discards the pair's batch with the answers given so far. */
   cancelPrompts(pairId: string): void;
 }
@@ -29,10 +30,14 @@ function getNextPrompt({ pairId, conflicts, answers }: ConflictBatch): ConflictP
   return conflict ? { pairId, conflict, conflictIndex, conflictCount: conflicts.length } : null;
 }
 
-export function createConflictPrompter(stores: AppStores): ConflictPrompter {
+export function createConflictPrompter(
+  stores: AppStores,
+  queueFollowUp: (pairId: string, answers: ConflictAnswer[]) => void,
+): ConflictPrompter {
   /** The first batch is the one on screen. */
   const batchesByPairId = new Map<string, ConflictBatch>();
-  const askedKeysByPairId = new Map<string, Set<string>>();
+  const askedConflictsByPairId = new Map<string, Conflict[]>();
+  const runChoicesByPairId = new Map<string, ConflictChoice>();
 
   function publishPrompt(): void {
     const [batch] = batchesByPairId.values();
@@ -42,46 +47,75 @@ export function createConflictPrompter(stores: AppStores): ConflictPrompter {
     }
   }
 
-  return {
-    promptNewConflicts(pairId) {
-      const askedKeys = askedKeysByPairId.get(pairId) ?? new Set();
-      const conflicts = stores.reports.getState().reportsByPairId[pairId]?.conflicts ?? [];
-      const newConflicts = conflicts.filter((conflict) => !askedKeys.has(getConflictKey(conflict)));
-      if (newConflicts.length === 0) {
-        return;
-      }
-      askedKeysByPairId.set(pairId, new Set([...askedKeys, ...newConflicts.map(getConflictKey)]));
-      const batch = batchesByPairId.get(pairId) ?? { pairId, conflicts: [], answers: [] };
-      batchesByPairId.set(pairId, { ...batch, conflicts: [...batch.conflicts, ...newConflicts] });
-      publishPrompt();
-    },
+  function submitAnswers(pairId: string, answers: ConflictAnswer[]): void {
+    if (answers.some(({ choice }) => choice !== 'skip')) {
+      queueFollowUp(pairId, answers);
+    }
+  }
 
-    resetAskedConflicts(pairId) {
-      const openConflicts = batchesByPairId.get(pairId)?.conflicts;
-      askedKeysByPairId.set(pairId, new Set(openConflicts?.map(getConflictKey)));
+  function prepareRun(pairId: string, isFollowUp: boolean): void {
+    runChoicesByPairId.delete(pairId);
+    if (!isFollowUp) {
+      askedConflictsByPairId.set(pairId, [...(batchesByPairId.get(pairId)?.conflicts ?? [])]);
+    }
+  }
+
+  function promptNewConflicts(pairId: string): void {
+    const askedConflicts = askedConflictsByPairId.get(pairId) ?? [];
+    const askedKeys = new Set(askedConflicts.map(getConflictKey));
+    const askedPaths = new Set(askedConflicts.map(({ relativePath }) => relativePath));
+    const conflicts = stores.reports.getState().reportsByPairId[pairId]?.conflicts ?? [];
+    const newConflicts = conflicts.filter((conflict) => !askedKeys.has(getConflictKey(conflict)));
+    askedConflictsByPairId.set(pairId, [...askedConflicts, ...newConflicts]);
+
+    const runChoice = runChoicesByPairId.get(pairId);
+    const runAnswers: ConflictAnswer[] = [];
+    const batch = batchesByPairId.get(pairId) ?? { pairId, conflicts: [], answers: [] };
+    for (const conflict of newConflicts) {
+      // A file that was edited after its answer is asked again.
+      if (runChoice && !askedPaths.has(conflict.relativePath)) {
+        runAnswers.push({ conflict, choice: runChoice });
+      } else {
+        batch.conflicts.push(conflict);
+        batchesByPairId.set(pairId, batch);
+      }
+    }
+    publishPrompt();
+    submitAnswers(pairId, runAnswers);
+  }
+
+  return {
+    prepareRun,
+    promptNewConflicts,
+
+    promptAllConflicts(pairId) {
+      prepareRun(pairId, false);
+      promptNewConflicts(pairId);
     },
 
     recordChoice(choice, applyToAll) {
       const [batch] = batchesByPairId.values();
       if (!batch) {
-        return null;
+        return;
       }
       const { pairId, conflicts, answers } = batch;
       const endIndex = applyToAll ? conflicts.length : answers.length + 1;
       for (const conflict of conflicts.slice(answers.length, endIndex)) {
         answers.push({ conflict, choice });
       }
-      const isComplete = endIndex === conflicts.length;
-      if (isComplete) {
+      if (applyToAll) {
+        runChoicesByPairId.set(pairId, choice);
+      }
+      if (endIndex === conflicts.length) {
         batchesByPairId.delete(pairId);
+        submitAnswers(pairId, answers);
       }
       publishPrompt();
-      return isComplete ? batch : null;
     },
 
     cancelPrompts(pairId) {
       batchesByPairId.delete(pairId);
-      askedKeysByPairId.delete(pairId);
+      askedConflictsByPairId.delete(pairId);
       publishPrompt();
     },
   };

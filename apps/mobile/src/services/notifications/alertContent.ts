@@ -1,8 +1,10 @@
-import { getBaseName, type FolderPair, type SyncErrorCode } from '@pairfold/domain';
+import type { FolderPair, SyncErrorCode } from '@pairfold/domain';
 import type { i18n } from 'i18next';
 
+import { createPairLabels } from '../../i18n/createPairLabels';
 import type { AlertNotification } from '../../ports/notifier';
 import type { NotifiedProblems } from '../../stores/backgroundStore';
+import type { ServiceContext } from '../serviceContext';
 
 export const SIGNED_OUT_ALERT_ID = 'signed_out';
 
@@ -38,13 +40,13 @@ export function getAlertId(kind: AlertKind, pairId: string): string {
 }
 
 export function createPairAlert(
-  { t }: i18n,
+  { i18n: { t }, storageAccess }: ServiceContext,
   kind: AlertKind,
   { id: pairId, localUri }: FolderPair,
   problems: NotifiedProblems,
 ): AlertContent {
   const id = getAlertId(kind, pairId);
-  const name = getBaseName(localUri);
+  const name = createPairLabels(t, storageAccess.primaryStoragePath).getPairName({ localUri });
   switch (kind) {
     case 'conflicts':
       return {

@@ -98,7 +98,7 @@ export function createAlertService(context: ServiceContext): AlertService {
     const isResultOnScreen = trigger === 'manual' && appLifecycle.isInForeground();
     for (const kind of listAlertKinds(problems)) {
       if (!isResultOnScreen && isNewProblem(kind, pair.id, problems)) {
-        await showAlert(createPairAlert(i18n, kind, pair, problems));
+        await showAlert(createPairAlert(context, kind, pair, problems));
       }
     }
     await saveNotifiedProblems(pair.id, problems);

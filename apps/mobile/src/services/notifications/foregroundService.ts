@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 
 import type { ProgressNotification } from '../../ports/notifier';
+import { getProgressFraction } from '../queue/progressTracker';
 import type { ServiceContext } from '../serviceContext';
 
 /** Android drops the updates of an app that posts more than a few in one second. */
@@ -37,13 +38,11 @@ export function createForegroundService({
     if (progress?.phase !== 'transferring') {
       return { ...text, body: i18n.t('notifications.scanning'), fraction: null };
     }
-    const { completedFileCount, totalFileCount, transferredBytes, totalBytes } = progress;
-    const fraction =
-      totalBytes > 0 ? transferredBytes / totalBytes : completedFileCount / totalFileCount;
+    const { completedFileCount, totalFileCount } = progress;
     return {
       ...text,
       body: i18n.t('notifications.progressBody', { completedFileCount, count: totalFileCount }),
-      fraction: Math.min(fraction, 1),
+      fraction: getProgressFraction(progress),
     };
   }
 

@@ -11,6 +11,8 @@ export interface PairCleanup {
    * with false on failure, which is safe because the engine binds an index to its two roots.
    */
   discardIndex(pairId: string): Promise<boolean>;
+  /** Withdraws the questions and notifications of the pair's previous sync type. */
+  applySyncType(pairId: string): Promise<void>;
   /** Deletes what is stored about a pair that has left the configuration. */
   deletePairData(pairId: string): Promise<void>;
 }
@@ -40,6 +42,11 @@ export function createPairCleanup(
       });
       return isDiscarded ?? false;
     },
+    applySyncType(pairId) {
+      reports.publishReport(pairId);
+      return alerts.clearPairAlerts(pairId);
+    },
+
     async deletePairData(pairId) {
       deletePairRuns(stores, pairId);
       await clearReport(pairId);

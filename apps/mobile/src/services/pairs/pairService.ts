@@ -4,7 +4,6 @@ import { v4 as createUuid } from 'uuid';
 import type { LocationCheck, PairDraft, PairLocations, PairService } from '../appServices';
 import type { ConflictPrompter } from '../decisions/conflictPrompter';
 import { resolveLocalSelection } from '../directories/localSelection';
-import type { AlertService } from '../notifications/alertService';
 import type { SyncQueue } from '../queue/syncQueue';
 import type { ServiceContext } from '../serviceContext';
 import type { PairCleanup } from './pairCleanup';
@@ -18,12 +17,11 @@ interface PairServices {
   queue: SyncQueue;
   cleanup: PairCleanup;
   prompter: ConflictPrompter;
-  alerts: AlertService;
 }
 
 export function createPairService(
   context: ServiceContext,
-  { queue, cleanup, prompter, alerts }: PairServices,
+  { queue, cleanup, prompter }: PairServices,
 ): PairService {
   const { stores, persisted, storageAccess, getEngine } = context;
 
@@ -86,10 +84,14 @@ export function createPairService(
       ...changes,
       ...(await resolveLocalSelection(storageAccess, changes.localUri ?? pair.localUri)),
     });
-    if (editedPair.remoteFolderId !== pair.remoteFolderId) {
+    if (changes.remoteFolderId !== undefined) {
+      // The same directory can have left the drive's trash, or have moved to this account.
       editedPair.accountId = getAccountId();
+      editedPair.lastError = null;
     }
-    const hasNewLocation = getLocationKey(editedPair) !== getLocationKey(pair);
+    const hasNewLocation =
+      getLocationKey(editedPair) !== getLocationKey(pair) ||
+      editedPair.accountId !== pair.accountId;
     if (hasNewLocation) {
       editedPair.lastSyncAt = null;
       editedPair.lastError = null;
@@ -104,8 +106,8 @@ export function createPairService(
     prompter.cancelPrompts(pairId);
     if (hasNewLocation) {
       await cleanup.discardIndex(pairId);
-    } else if (editedPair.syncType === 'disabled') {
-      await alerts.clearPairAlerts(pairId);
+    } else if (editedPair.syncType !== pair.syncType) {
+      await cleanup.applySyncType(pairId);
     }
   }
 

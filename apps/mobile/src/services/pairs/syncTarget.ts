@@ -2,7 +2,7 @@ import type { FolderPair } from '@pairfold/domain';
 import type { SyncTarget } from '@pairfold/sync-engine';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { createRestoredRoot } from '../backup/restoredRoots';
+import { createRestoredRoots } from '../backup/restoredRoots';
 import { readDirectoryChain } from '../directories/directoryChain';
 import type { ServiceContext } from '../serviceContext';
 import { hasLocalOverlap, hasRemoteOverlap } from './pairOverlap';
@@ -35,7 +35,7 @@ export async function prepareSyncTarget(
       (other) => other.id !== pairId && hasLocalOverlap(storedPair, other),
     );
 
-  await createRestoredRoot(context, storedPair);
+  await createRestoredRoots(context);
   if (listLocalOverlaps().length > 0) {
     // On failure the stored ancestors apply, and the engine reports the state of the drive.
     await Promise.all(

@@ -1,4 +1,5 @@
 import { createSyncRun, type SyncErrorCode, type SyncRun } from '@pairfold/domain';
+import { getErrorCode } from '@pairfold/sync-engine';
 import { v4 as createUuid } from 'uuid';
 
 import type { ConflictPrompter } from '../decisions/conflictPrompter';
@@ -94,9 +95,7 @@ export function createJobRunner(
     if (options.trigger === 'manual') {
       void foregroundService.startService();
     }
-    if (!options.decisions) {
-      prompter.resetAskedConflicts(pairId);
-    }
+    prompter.prepareRun(pairId, options.decisions !== undefined);
     return run;
   }
 
@@ -124,15 +123,13 @@ export function createJobRunner(
 
     async runJob(job) {
       const startedRun = recordStart(job);
-      const endedRun = await errorLog.runGuarded('runSync', async () =>
-        classifyRun(job, await runEngine(job, startedRun)),
-      );
-      const run: SyncRun = endedRun ?? {
-        ...startedRun,
-        endedAt: new Date().toISOString(),
-        result: 'failed',
-        errorCode: 'unexpected',
-      };
+      const run = await runEngine(job, startedRun)
+        .then((endedRun) => classifyRun(job, endedRun))
+        .catch((error: unknown): SyncRun => {
+          errorLog.recordError('runSync', error);
+          const endedAt = new Date().toISOString();
+          return { ...startedRun, endedAt, result: 'failed', errorCode: getErrorCode(error) };
+        });
       await recordEnd(job, run);
       return run;
     },

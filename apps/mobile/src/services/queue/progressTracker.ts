@@ -24,6 +24,18 @@ export interface ProgressTracker {
   resetProgress(): void;
 }
 
+/** Null while the total is unknown. Uses the file count for a run of only empty files. */
+export function getProgressFraction(progress: SyncProgress): number | null {
+  const { transferredBytes, totalBytes, completedFileCount, totalFileCount } = progress;
+  if (totalFileCount === 0) {
+    return null;
+  }
+  return Math.min(
+    totalBytes > 0 ? transferredBytes / totalBytes : completedFileCount / totalFileCount,
+    1,
+  );
+}
+
 function addProgress(total: SyncProgress, progress: SyncProgress): SyncProgress {
   return {
     phase: progress.totalFileCount > 0 ? progress.phase : total.phase,

@@ -5,8 +5,12 @@ import type { AppStores } from '../../stores/appStores';
 /** Five pairs at the shortest interval add 14,400 runs a month, and each save writes them all. */
 export const MAX_UNCHANGED_RUN_COUNT = 1000;
 
+export function countChanges(run: SyncRun): number {
+  return run.uploaded + run.downloaded + run.deleted + run.moved + run.changedDirectories;
+}
+
 export function hasChanges(run: SyncRun): boolean {
-  return run.uploaded + run.downloaded + run.deleted + run.moved + run.changedDirectories > 0;
+  return countChanges(run) > 0;
 }
 
 /** True when `run` went through its whole plan, so that its pair's report is current. */

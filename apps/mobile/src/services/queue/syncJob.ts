@@ -65,7 +65,10 @@ export function getAbortOutcome({ abortReason }: SyncJob): JobOutcome {
   return abortReason === 'deadline' || abortReason === 'not_charging' ? 'deferred' : 'ended';
 }
 
-function mergeDecisions(earlier?: SyncDecisions, later?: SyncDecisions): SyncDecisions | undefined {
+export function mergeDecisions(
+  earlier?: SyncDecisions,
+  later?: SyncDecisions,
+): SyncDecisions | undefined {
   if (!earlier || !later) {
     return later ?? earlier;
   }

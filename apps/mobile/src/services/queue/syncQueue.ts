@@ -1,4 +1,5 @@
-import type { FolderPair, PairStatus } from '@pairfold/domain';
+import type { FolderPair, PairStatus, SyncResult } from '@pairfold/domain';
+import type { SyncDecisions } from '@pairfold/sync-engine';
 import pLimit from 'p-limit';
 import { shallow } from 'zustand/vanilla/shallow';
 
@@ -20,6 +21,7 @@ import {
   createJob,
   getAbortOutcome,
   isJobActive,
+  mergeDecisions,
   mergeJobOptions,
   type AbortReason,
   type JobOptions,
@@ -36,8 +38,8 @@ export interface SyncQueue {
   enqueuePair(pairId: string, options: JobOptions): Promise<JobOutcome>;
   /** Resolves when the matching jobs have ended. */
   abortJobs(reason: AbortReason, isMatch?: (job: SyncJob) => boolean): Promise<void>;
-  /** Stops the jobs of `pairIds`, and starts no job until `task` settles. Tasks run in turn. */
-  runWhileStopped(pairIds: string[] | 'all', task: () => Promise<void>): Promise<void>;
+  /** Drops the jobs and answers of `pairIds`, then runs `task` exclusively, starting no job. */
+  runWhileStopped(pairIds: string[], task: () => Promise<void>): Promise<void>;
   /** Applies Wi-Fi only to the active and the waiting jobs, as each network event does. */
   refreshNetworkStatus(): Promise<void>;
   /** Derives every pair's status again, after its report or the account has changed. */
@@ -53,6 +55,8 @@ export function createSyncQueue(
   const runExclusively = pLimit(1);
   /** In order of arrival. A pair has at most one active job, followed by one inactive job. */
   const jobs = new Set<SyncJob>();
+  /** The answers of failed and deferred jobs, which the pair's next job applies. */
+  const unappliedDecisionsByPairId = new Map<string, SyncDecisions>();
   let suspensionCount = 0;
 
   function listPairJobs(pairId: string): SyncJob[] {
@@ -73,8 +77,14 @@ export function createSyncQueue(
 
   function publishStatuses(): void {
     for (const { id } of stores.configuration.getState().pairs) {
-      const decisions = listPairJobs(id).flatMap(({ options }) => options.decisions ?? []);
-      reports.setPendingDecisions(id, decisions);
+      const decisions = [
+        unappliedDecisionsByPairId.get(id),
+        ...listPairJobs(id).map(({ options }) => options.decisions),
+      ];
+      reports.setPendingDecisions(
+        id,
+        decisions.filter((decision) => decision !== undefined),
+      );
     }
     const waitingPairIds = [...jobs].flatMap((job) => (job.state === 'waiting' ? job.pairId : []));
     if (!shallow(waitingPairIds, stores.queue.getState().waitingPairIds)) {
@@ -127,16 +137,23 @@ export function createSyncQueue(
   }
 
   async function executeJob(job: SyncJob): Promise<void> {
-    let hasWorkLeft = true;
+    const { pairId } = job;
+    const decisions = mergeDecisions(unappliedDecisionsByPairId.get(pairId), job.options.decisions);
+    unappliedDecisionsByPairId.delete(pairId);
+    job.options = { ...job.options, decisions };
+
+    let result: SyncResult = 'cancelled';
     if (await runner.prepareJob(job)) {
       job.state = 'running';
       publishStatuses();
-      hasWorkLeft = (await runner.runJob(job)).result === 'cancelled';
+      result = (await runner.runJob(job)).result;
     }
-    const outcome = hasWorkLeft ? getAbortOutcome(job) : 'ended';
+    const outcome = result === 'cancelled' ? getAbortOutcome(job) : 'ended';
     jobs.delete(job);
     if (outcome === 'waiting') {
       addWaitingJob(job);
+    } else if (decisions && (result === 'failed' || outcome === 'deferred')) {
+      unappliedDecisionsByPairId.set(pairId, decisions);
     }
     dispatchJobs();
     if (![...jobs].some(isJobActive)) {
@@ -198,7 +215,8 @@ export function createSyncQueue(
     async runWhileStopped(pairIds, task) {
       suspensionCount += 1;
       try {
-        await abortJobs('stopped', ({ pairId }) => pairIds === 'all' || pairIds.includes(pairId));
+        await abortJobs('stopped', ({ pairId }) => pairIds.includes(pairId));
+        pairIds.forEach((pairId) => unappliedDecisionsByPairId.delete(pairId));
         await runExclusively(task);
       } finally {
         suspensionCount -= 1;

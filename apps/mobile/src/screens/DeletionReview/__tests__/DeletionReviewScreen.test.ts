@@ -79,6 +79,16 @@ describe('files that are gone from the drive', () => {
     expect(app.fileSystem.files.readTexts(pair.localUri)).toEqual(OTHER_FILES);
   });
 
+  test('are confirmed without those that a run adds while the dialog is open', async () => {
+    await pressButton('Delete 6 files');
+    app.driveStore.files.trashPath('Notes/g.md');
+    await runSync(app, pair);
+
+    await pressButton('Delete');
+
+    expect(app.fileSystem.files.readTexts(pair.localUri)).toEqual(OTHER_FILES);
+  });
+
   test('stay when the confirmation is cancelled', async () => {
     await pressButton('Delete 6 files');
     await pressButton('Cancel');

@@ -3,7 +3,7 @@ import { SECOND_TEST_ACCOUNT } from '@pairfold/dev/testAccounts';
 import { QuotaExceededError } from '@pairfold/domain';
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../__tests__/support/interactions';
+import { actAndFlush, pressButton, pressControl } from '../../../__tests__/support/interactions';
 import {
   addConflictingPair,
   addPairWithHeldDeletions,
@@ -32,6 +32,12 @@ async function openFailedPair(injectFault) {
   return app;
 }
 
+async function signInToSecondAccount({ services, oauthConsent }) {
+  await services.account.signOut();
+  oauthConsent.accountId = SECOND_TEST_ACCOUNT.id;
+  await services.account.signIn();
+}
+
 test('a missing permission offers "Grant access", and syncs once it is granted', async () => {
   const app = await openFailedPair(({ storageAccess }) => {
     storageAccess.isPermissionGranted = false;
@@ -39,6 +45,20 @@ test('a missing permission offers "Grant access", and syncs once it is granted',
   expect(screen.getByText(/^Storage access is off/)).toBeOnTheScreen();
 
   await pressButton('Grant access');
+
+  expect(app.driveStore.files.readTexts('Notes')).toEqual({ 'a.md': 'content' });
+});
+
+test('a permission that is granted in the settings after a denial also starts a sync', async () => {
+  const app = await openFailedPair(({ storageAccess }) => {
+    storageAccess.isPermissionGranted = false;
+    storageAccess.grantsPermissionOnRequest = false;
+  });
+  await pressButton('Grant access');
+  await pressButton('Grant access');
+
+  app.storageAccess.isPermissionGranted = true;
+  await actAndFlush(() => app.appLifecycle.setForeground(true));
 
   expect(app.driveStore.files.readTexts('Notes')).toEqual({ 'a.md': 'content' });
 });
@@ -65,14 +85,21 @@ test('Reselect replaces a missing remote root and clears the error', async () =>
 });
 
 test('the pair of another account offers Reselect instead of a sync', async () => {
-  await openFailedPair(async ({ services, oauthConsent }) => {
-    await services.account.signOut();
-    oauthConsent.accountId = SECOND_TEST_ACCOUNT.id;
-    await services.account.signIn();
-  });
+  await openFailedPair(signInToSecondAccount);
 
   expect(screen.getByRole('button', { name: 'Reselect' })).toBeEnabled();
   expect(screen.getByRole('button', { name: 'Sync now' })).toBeDisabled();
+});
+
+test('a change of the sync type does not assign the pair to another account', async () => {
+  const app = await openFailedPair(signInToSecondAccount);
+  await pressButton('More options');
+  await pressButton('Change sync type');
+
+  await pressControl('radio', 'Upload only');
+  await pressButton('Save');
+
+  expect(getPairs(app)).toMatchObject([{ syncType: 'upload_only', lastError: 'account_mismatch' }]);
 });
 
 test('a full drive offers Retry', async () => {

@@ -72,6 +72,20 @@ describe('offer', () => {
     expect(screen.queryByRole('button', { name: 'No thanks' })).not.toBeOnTheScreen();
   });
 
+  test('reports battery settings that cannot be opened', async () => {
+    await renderWithPair({
+      settings: { autoSync: true },
+      prepareFakes({ backgroundScheduler }) {
+        backgroundScheduler.hasBatteryRestriction = true;
+        backgroundScheduler.openBatterySettings = () => Promise.reject(new Error('No activity'));
+      },
+    });
+
+    await pressButton('Open settings');
+
+    expect(screen.getByText('That didn’t work. Try again.')).toBeOnTheScreen();
+  });
+
   test('stays dismissed after a restart', async () => {
     const app = await renderWithPair();
 

@@ -125,6 +125,17 @@ describe('new directory', () => {
     expect(app.driveStore.calls.filter(({ method }) => method === 'createFolder')).toHaveLength(1);
   });
 
+  test('the back button during a slow request does not hide the new directory', async () => {
+    const app = await enterDirectoryName('Trips');
+    app.driveStore.faults.latencyMs = 2000;
+    await pressButton('Create');
+
+    await pressHardwareBack();
+    await flushTimers(30_000);
+
+    expect(screen.getByRole('button', { name: 'Select “Trips”' })).toBeEnabled();
+  });
+
   test('a failed request keeps the name for another attempt', async () => {
     const app = await enterDirectoryName('Trips');
     app.driveStore.failNext(new OfflineError('No route to host'), { method: 'createFolder' });

@@ -36,7 +36,16 @@ test('without backups, leads back to Settings', async () => {
   await openRestore();
   expect(screen.getByRole('heading', { name: 'No backups yet' })).toBeOnTheScreen();
 
-  await pressButton('Back to Settings');
+  await pressButton('Go to Settings');
+
+  expect(screen.getByRole('button', { name: 'Backup configuration' })).toBeOnTheScreen();
+});
+
+test('without backups, leads to Settings also when opened from the pair list', async () => {
+  await renderApp(app);
+  await pressButton('Restore from a backup');
+
+  await pressButton('Go to Settings');
 
   expect(screen.getByRole('button', { name: 'Backup configuration' })).toBeOnTheScreen();
 });

@@ -47,6 +47,12 @@ export async function createApp(driveOptions = {}) {
   return app;
 }
 
+export async function switchAccount(app, { id }) {
+  await waitForResult(app.services.account.signOut());
+  app.oauthConsent.accountId = id;
+  await waitForResult(app.services.account.signIn());
+}
+
 export async function selectRemoteDirectory(app, path) {
   const { id } = app.driveStore.files.createDirectory(path);
   const chain = await app.services.drive.getDirectoryChain(id);

@@ -128,6 +128,16 @@ test('on a metered network the task schedules a trigger that requires Wi-Fi', as
   expect(app.backgroundScheduler.singleTask.constraints.requiresUnmeteredNetwork).toBe(true);
 });
 
+test('cellular data that Android counts as unmetered causes no loop of triggers', async () => {
+  const app = await createAutoSyncApp();
+  await addPair(app);
+  app.networkMonitor.setStatus('metered');
+
+  await runNextAutoSync(app);
+
+  expect(app.backgroundScheduler.singleTask.delayMs).toBe(15 * MS_PER_MINUTE);
+});
+
 test('with chargingOnly, unplugging stops the upload until a trigger on power', async () => {
   const app = await createAutoSyncApp({ chargingOnly: true });
   await addVideoPair(app);

@@ -1,3 +1,4 @@
+import { SECOND_TEST_ACCOUNT } from '@pairfold/dev/testAccounts';
 import { OfflineError } from '@pairfold/domain';
 
 import { waitForResult } from '../../__tests__/support/fakeTime';
@@ -13,6 +14,7 @@ import {
   readLocalFiles,
   readRemoteFiles,
   restartApp,
+  switchAccount,
   syncAll,
 } from '../../__tests__/support/serviceFixture';
 
@@ -138,4 +140,48 @@ test('the missing root of a restored upload_only pair is reported, not created',
   await syncAll(app);
 
   expect(listPairs(app)).toMatchObject([{ lastError: 'local_root_inaccessible' }]);
+});
+
+test('a full disk is named when it prevents the creation of a restored root', async () => {
+  const { app } = await restoreOnNewPhone();
+  app.fileSystem.faults.noSpace = true;
+
+  await syncAll(app);
+
+  expect(listPairs(app)).toMatchObject([{ lastError: 'device_full' }]);
+});
+
+test('a restored root that is created empty on the same phone trashes nothing', async () => {
+  const { app, pair } = await createBackedUpPair();
+  app.fileSystem.files.removePath(pair.localUri);
+
+  await restoreLatestBackup(app);
+  await syncAll(app);
+
+  expect(readRemoteFiles(app, pair)).toEqual(createFiles(2));
+});
+
+test("a restored root is not created inside another pair's missing root", async () => {
+  const app = await createApp();
+  const outerPair = await addPair(app, { localPath: 'Documents', localFiles: createFiles(2) });
+  const innerPair = await addPair(app, { localPath: 'Documents/Notes', remotePath: 'Notes' });
+  await app.services.configBackup.createBackup();
+  await restoreLatestBackup(app);
+  await waitForResult(app.services.sync.syncPair(outerPair.id));
+  app.fileSystem.files.removePath(outerPair.localUri);
+
+  await waitForResult(app.services.sync.syncPair(innerPair.id));
+  await syncAll(app);
+
+  expect(readRemoteFiles(app, outerPair)).toEqual(createFiles(2));
+});
+
+test("a pair from another account's backup gets no run", async () => {
+  const { app } = await createBackedUpPair();
+  await switchAccount(app, SECOND_TEST_ACCOUNT);
+
+  await restoreLatestBackup(app);
+  await syncAll(app);
+
+  expect(listPairs(app)).toMatchObject([{ lastError: 'account_mismatch', lastSyncAt: null }]);
 });

@@ -7,7 +7,6 @@ import {
   createApp,
   createFiles,
   deleteLocalFiles,
-  editBothSides,
   getReport,
   listRuns,
   listStatuses,
@@ -18,28 +17,19 @@ import {
   waitUntilQueueIdle,
   writeLocalFiles,
 } from '../../__tests__/support/serviceFixture';
+import {
+  addConflictingPair,
+  answerConflict,
+  createPromptedPair,
+  getPrompt,
+} from './conflictFixture';
 
-function getPrompt(app) {
-  return app.stores.prompts.getState().conflictPrompt;
-}
-
-async function addConflictingPair(app, names, localPath) {
-  const localFiles = Object.fromEntries(names.map((name) => [name, name]));
-  const pair = await addSyncedPair(app, { localPath, localFiles });
-  names.forEach((name) => editBothSides(app, pair, name));
-  return pair;
-}
-
-async function createPromptedPair(names) {
+async function createPairWithHeldDeletions() {
   const app = await createApp();
-  const pair = await addConflictingPair(app, names);
+  const pair = await addSyncedPair(app, { localFiles: createFiles(6) });
+  deleteLocalFiles(app, pair);
   await syncAll(app);
   return { app, pair };
-}
-
-async function answerConflict(app, choice, applyToAll = false) {
-  app.services.decisions.answerConflict(choice, applyToAll);
-  await waitUntilQueueIdle(app);
 }
 
 test('a manual run asks each conflict in turn and applies the answers in one run', async () => {
@@ -53,15 +43,6 @@ test('a manual run asks each conflict in turn and applies the answers in one run
   expect(readLocalFiles(app, pair)).toEqual({ a: 'local edit', b: 'remote edit' });
   expect(readRemoteFiles(app, pair)).toEqual(readLocalFiles(app, pair));
   expect(listRuns(app).map(({ result }) => result)).toEqual(['success', 'partial', 'success']);
-});
-
-test('applyToAll answers the remaining conflicts', async () => {
-  const { app, pair } = await createPromptedPair(['a', 'b']);
-
-  await answerConflict(app, 'keep_remote', true);
-
-  expect(readLocalFiles(app, pair)).toEqual({ a: 'remote edit', b: 'remote edit' });
-  expect(listStatuses(app)).toEqual(['idle']);
 });
 
 test('a skipped conflict stays pending, and only the next manual run asks it again', async () => {
@@ -111,20 +92,6 @@ test('the dialog opens during the transfers, and its answer is applied after the
   expect(getPrompt(app)).toBeNull();
 });
 
-test('the conflicts of two pairs are asked one pair after the other', async () => {
-  const app = await createApp();
-  const pairs = [
-    await addConflictingPair(app, ['a'], 'A'),
-    await addConflictingPair(app, ['b'], 'B'),
-  ];
-  await syncAll(app);
-
-  const firstPairId = getPrompt(app).pairId;
-  await answerConflict(app, 'keep_local', true);
-
-  expect([firstPairId, getPrompt(app).pairId].sort()).toEqual(pairs.map(({ id }) => id).sort());
-});
-
 test('a run that fails offline does not open the dialog', async () => {
   const { app } = await createPromptedPair(['a']);
   app.services.decisions.dismissConflicts();
@@ -147,13 +114,60 @@ test('an answered conflict leaves the report while its run waits for Wi-Fi', asy
   expect(readLocalFiles(app, pair)).toEqual({ a: 'remote edit' });
 });
 
-test('a conflict returns to the report when its follow-up run fails', async () => {
-  const { app, pair } = await createPromptedPair(['a']);
-  app.networkMonitor.setStatus('offline');
+describe('an answer whose follow-up run has failed', () => {
+  async function answerWhileOffline() {
+    const { app, pair } = await createPromptedPair(['a']);
+    app.networkMonitor.setStatus('offline');
+    await answerConflict(app, 'keep_remote');
+    app.networkMonitor.setStatus('unmetered');
+    return { app, pair };
+  }
 
-  await answerConflict(app, 'keep_remote');
+  test('is applied by the next run', async () => {
+    const { app, pair } = await answerWhileOffline();
+
+    await syncAll(app);
+
+    expect(readLocalFiles(app, pair)).toEqual({ a: 'remote edit' });
+  });
+
+  test('is discarded by an edit of the pair', async () => {
+    const { app, pair } = await answerWhileOffline();
+
+    await waitForResult(app.services.pairs.updatePair(pair.id, { filters: pair.filters }));
+
+    expect(getReport(app, pair).conflicts).toMatchObject([{ relativePath: 'a' }]);
+  });
+});
+
+test('a conflict returns to the report when its follow-up run is stopped', async () => {
+  const { app, pair } = await createPromptedPair(['a']);
+  app.services.decisions.answerConflict('keep_remote', false);
+
+  await waitForResult(app.services.sync.stopAll());
 
   expect(getReport(app, pair).conflicts).toMatchObject([{ relativePath: 'a' }]);
+});
+
+test.each([
+  ['at once', () => undefined],
+  ['after a restart', restartApp],
+])('a type that would ignore the answer offers no conflict %s', async (_name, performAction) => {
+  const { app, pair } = await createPromptedPair(['a']);
+  await waitForResult(app.services.pairs.updatePair(pair.id, { syncType: 'two_way_upload' }));
+  await performAction(app);
+
+  app.services.decisions.promptConflicts(pair.id);
+
+  expect(getPrompt(app)).toBeNull();
+});
+
+test('a change to a one-way type withdraws the held deletions', async () => {
+  const { app, pair } = await createPairWithHeldDeletions();
+
+  await waitForResult(app.services.pairs.updatePair(pair.id, { syncType: 'upload_only' }));
+
+  expect(listStatuses(app)).toEqual(['idle']);
 });
 
 test('promptConflicts asks the stored conflicts after a restart', async () => {
@@ -182,13 +196,11 @@ test.each([
   ['delete', {}],
   ['keep', createFiles(6)],
 ])('answering held deletions with %s settles both sides', async (choice, expectedFiles) => {
-  const app = await createApp();
-  const pair = await addSyncedPair(app, { localFiles: createFiles(6) });
-  deleteLocalFiles(app, pair);
-  await syncAll(app);
+  const { app, pair } = await createPairWithHeldDeletions();
   expect(listStatuses(app)).toEqual(['conflict_pending']);
 
-  await waitForResult(app.services.decisions.answerDeletions(pair.id, choice));
+  const { heldDeletions } = getReport(app, pair);
+  await waitForResult(app.services.decisions.answerDeletions(pair.id, heldDeletions, choice));
 
   expect(readLocalFiles(app, pair)).toEqual(expectedFiles);
   expect(readRemoteFiles(app, pair)).toEqual(expectedFiles);

@@ -1,3 +1,5 @@
+import { PRIMARY_STORAGE_PATH } from '@pairfold/dev/fakes/fakeStorageAccess';
+
 import { waitForResult } from '../../__tests__/support/fakeTime';
 import {
   addPair,
@@ -52,6 +54,17 @@ test('a conflict is not notified again by a later process', async () => {
   await runNextAutoSync(app);
 
   expect(listTitles(app.notifier.postedAlerts)).toEqual(['1 conflict in Notes']);
+});
+
+test('a pair at the root of primary storage has the name that the screens show', async () => {
+  const app = await createApp();
+  const pair = await addPair(app, { localPath: PRIMARY_STORAGE_PATH, remotePath: 'Phone' });
+  await enableAutoSync(app);
+  editBothSides(app, pair, 'a.txt');
+
+  await runNextAutoSync(app);
+
+  expect(listTitles(app.notifier.postedAlerts)).toEqual(['1 conflict in Internal storage']);
 });
 
 test('a further conflict replaces the notification', async () => {

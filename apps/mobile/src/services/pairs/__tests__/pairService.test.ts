@@ -15,17 +15,12 @@ import {
   readLocalFiles,
   readRemoteFiles,
   selectRemoteDirectory,
+  switchAccount,
   syncAll,
 } from '../../__tests__/support/serviceFixture';
 
 function updatePair(app, pair, changes) {
   return waitForResult(app.services.pairs.updatePair(pair.id, changes));
-}
-
-async function switchAccount(app, { id }) {
-  await waitForResult(app.services.account.signOut());
-  app.oauthConsent.accountId = id;
-  await waitForResult(app.services.account.signIn());
 }
 
 test.each(['Notes', 'NOTES', '/sdcard/Notes'])(
@@ -164,6 +159,18 @@ test("previewSync applies the pair's saved filters", async () => {
   expect(changes).toMatchObject([{ kind: 'upload', relativePath: 'a.md' }]);
 });
 
+test('reselecting a remote root that has left the trash clears the error', async () => {
+  const app = await createApp();
+  const pair = await addPair(app);
+  app.driveStore.files.trashPath('Notes');
+  await syncAll(app);
+  app.driveStore.model.updateItem(pair.remoteFolderId, { trashed: false });
+
+  await updatePair(app, pair, await selectRemoteDirectory(app, 'Notes'));
+
+  expect(listPairs(app)).toMatchObject([{ remoteFolderId: pair.remoteFolderId, status: 'idle' }]);
+});
+
 describe('under a second account', () => {
   async function createForeignPair() {
     const app = await createApp();
@@ -191,6 +198,14 @@ describe('under a second account', () => {
     await syncAll(app);
 
     expect(app.driveStore.files.readTexts('Second')).toEqual(createFiles(1));
+  });
+
+  test('reselecting a directory that has moved to that account assigns the pair to it', async () => {
+    const { app, pair } = await createForeignPair();
+
+    await updatePair(app, pair, await selectRemoteDirectory(app, 'Notes'));
+
+    expect(listPairs(app)).toMatchObject([{ accountId: SECOND_TEST_ACCOUNT.id, status: 'idle' }]);
   });
 
   test('the error clears when the first account signs in again', async () => {

@@ -173,6 +173,17 @@ test('a request straight after Stop starts a new run', async () => {
   expect(listRuns(app)).toMatchObject([{ result: 'success' }, { result: 'cancelled' }]);
 });
 
+test('a run that is requested during a sign-out is stopped too', async () => {
+  const app = await createApp();
+  await addPair(app, { localFiles: createFiles(1) });
+  await startSlowSync(app);
+
+  void app.services.account.signOut();
+  await syncAll(app);
+
+  expect(listRuns(app).filter(({ result }) => result !== 'cancelled')).toEqual([]);
+});
+
 test('the wake lock is held through a retry backoff and released afterwards', async () => {
   const app = await createApp();
   await addPair(app, { localFiles: createFiles(1) });
