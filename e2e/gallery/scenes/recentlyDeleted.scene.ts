@@ -26,6 +26,16 @@ defineScene('recently-deleted-restored', {
   expectedText: 'Restored to',
 });
 
+defineScene('recently-deleted-restore-all-confirmation', {
+  setUp: ({ sample }) => sample.createTrashEntries(),
+  runSteps: async (app) => {
+    await openRecentlyDeleted(app);
+    await app.pressControl('button', 'Restore all 3 files');
+  },
+  expectedText: 'No file is overwritten',
+  formats: ['default', 'small-es', 'zh'],
+});
+
 defineScene('recently-deleted-empty-confirmation', {
   setUp: ({ sample }) => sample.createTrashEntries(),
   runSteps: async (app) => {

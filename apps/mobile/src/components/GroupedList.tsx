@@ -1,6 +1,6 @@
 import { radius, spacing } from '@pairfold/theme';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../hooks/useTheme';
@@ -13,6 +13,7 @@ interface ListSection<Item> {
   title?: string;
   /** Shown at the end of the title's line. */
   detail?: string;
+  action?: ReactNode;
   items: readonly Item[];
 }
 
@@ -61,12 +62,12 @@ export function GroupedList<Item>({
   }
 
   function renderCell({ item: cell }: { item: ListCell<Item> }): ReactElement {
-    const { detail, items } = cell.section;
+    const { detail, action, items } = cell.section;
     if (cell.type === 'title') {
       const isAtTop = cell === cells[0] && !header;
       return (
         <View style={[styles.title, isAtTop && styles.topTitle]}>
-          <SectionHeader title={cell.title} detail={detail} />
+          <SectionHeader title={cell.title} detail={detail} action={action} />
         </View>
       );
     }

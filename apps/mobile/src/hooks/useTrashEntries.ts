@@ -1,14 +1,17 @@
 import type { TrashEntry } from '@pairfold/domain';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { hasChanges } from '../services/queue/runHistory';
+import { useAppStore } from './useAppStore';
 import { useServices } from './useServices';
 
-/** Loads the local trash, newest first, and again whenever a run starts or ends. */
+/** Loads the local trash, newest first, and again whenever a run with changes ends. */
 export function useTrashEntries(): UseQueryResult<TrashEntry[]> {
-  const { stores, trash } = useServices();
-  const query = useQuery({ queryKey: ['trashEntries'], queryFn: () => trash.listEntries() });
-  const { refetch } = query;
-  useEffect(() => stores.history.subscribe(() => void refetch()), [refetch, stores]);
-  return query;
+  const { trash } = useServices();
+  const changedRunCount = useAppStore('history', ({ runs }) => runs.filter(hasChanges).length);
+  return useQuery({
+    queryKey: ['trashEntries', changedRunCount],
+    queryFn: () => trash.listEntries(),
+    placeholderData: keepPreviousData,
+  });
 }

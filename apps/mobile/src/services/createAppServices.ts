@@ -73,6 +73,7 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
     trash: {
       listEntries: async () => (await getEngine()).trash.listEntries(),
       restoreEntry: async (entry) => (await getEngine()).trash.restoreEntry(entry),
+      restoreEntries: async (entries) => (await getEngine()).trash.restoreEntries(entries),
       deleteAllEntries: async () => (await getEngine()).trash.deleteAllEntries(),
     },
     device,

@@ -7,14 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { InlineButton } from '../../components/InlineButton';
 import { sumField } from '../../components/listAggregation';
-import { MutationDialog } from '../../components/MutationDialog';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useServices } from '../../hooks/useServices';
 import { useTrashEntries } from '../../hooks/useTrashEntries';
 import type { RootScreenProps } from '../../navigation/routes';
+import { DeleteAllDialog, RestoreAllDialog } from './TrashDialogs';
 import { TrashEntryList } from './TrashEntryList';
 
 export function RecentlyDeletedScreen({
@@ -22,23 +21,26 @@ export function RecentlyDeletedScreen({
 }: RootScreenProps<'RecentlyDeleted'>): ReactElement {
   const { t } = useTranslation();
   const { formatSize } = useFormatters();
-  const { trash } = useServices();
   const query = useTrashEntries();
   const entries = query.data ?? [];
   const hasEntries = entries.length > 0;
-  // A snapshot, so that the dialog does not read "0 files" while it closes.
-  const [dialogEntries, setDialogEntries] = useState<TrashEntry[] | null>(null);
-
-  function formatTotals(trashEntries: TrashEntry[]): { count: number; size: string } {
-    return { count: trashEntries.length, size: formatSize(sumField(trashEntries, 'size')) };
-  }
+  const totals = { count: entries.length, size: formatSize(sumField(entries, 'size')) };
+  // Snapshots, so that a dialog does not read "0 files" while it closes.
+  const [entriesToRestore, setEntriesToRestore] = useState<TrashEntry[] | null>(null);
+  const [entriesToDelete, setEntriesToDelete] = useState<TrashEntry[] | null>(null);
 
   function renderContent(): ReactElement {
     if (!query.data) {
       return <QueryFallback query={query} />;
     }
     if (hasEntries) {
-      return <TrashEntryList entries={entries} reloadEntries={() => query.refetch()} />;
+      return (
+        <TrashEntryList
+          entries={entries}
+          reloadEntries={() => query.refetch()}
+          onRestoreAll={setEntriesToRestore}
+        />
+      );
     }
     return (
       <ScrollContent>
@@ -57,7 +59,7 @@ export function RecentlyDeletedScreen({
       header={
         <ScreenHeader
           title={t('recentlyDeleted.title')}
-          subtitle={hasEntries ? t('recentlyDeleted.summary', formatTotals(entries)) : undefined}
+          subtitle={hasEntries ? t('recentlyDeleted.summary', totals) : undefined}
           onBack={() => navigation.goBack()}
           action={
             hasEntries && (
@@ -65,7 +67,7 @@ export function RecentlyDeletedScreen({
                 label={t('recentlyDeleted.deleteAll.action')}
                 compactIcon={Trash2}
                 tone="error"
-                onPress={() => setDialogEntries(entries)}
+                onPress={() => setEntriesToDelete(entries)}
               />
             )
           }
@@ -73,16 +75,18 @@ export function RecentlyDeletedScreen({
       }
     >
       {renderContent()}
-      {dialogEntries && (
-        <MutationDialog
-          title={t('recentlyDeleted.deleteAll.title')}
-          icon={Trash2}
-          tone="error"
-          message={t('recentlyDeleted.deleteAll.message', formatTotals(dialogEntries))}
-          confirmLabel={t('recentlyDeleted.deleteAll.action')}
-          failureMessage={t('recentlyDeleted.deleteAll.failed')}
-          mutationFn={() => trash.deleteAllEntries().finally(() => void query.refetch())}
-          onClosed={() => setDialogEntries(null)}
+      {entriesToRestore && (
+        <RestoreAllDialog
+          entries={entriesToRestore}
+          reloadEntries={() => void query.refetch()}
+          onClosed={() => setEntriesToRestore(null)}
+        />
+      )}
+      {entriesToDelete && (
+        <DeleteAllDialog
+          entries={entriesToDelete}
+          reloadEntries={() => void query.refetch()}
+          onClosed={() => setEntriesToDelete(null)}
         />
       )}
     </Screen>

@@ -1,10 +1,11 @@
-import { getBaseName, RETENTION_DAYS, type TrashEntry } from '@pairfold/domain';
+import { getBaseName, RETENTION_DAYS, type SyncRun, type TrashEntry } from '@pairfold/domain';
 import { useMutation } from '@tanstack/react-query';
 import Info from 'lucide-react-native/icons/info';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/Button';
 import { getFileIcon } from '../../components/fileIcons';
 import { GroupedList } from '../../components/GroupedList';
 import { InlineButton } from '../../components/InlineButton';
@@ -21,13 +22,28 @@ import { joinDetails } from '../../i18n/joinDetails';
 interface TrashEntryListProps {
   entries: TrashEntry[];
   reloadEntries: () => Promise<unknown>;
+  onRestoreAll: (runEntries: TrashEntry[]) => void;
 }
 
-export function TrashEntryList({ entries, reloadEntries }: TrashEntryListProps): ReactElement {
+/** The ID of the run that trashed `entry`. A removed pair has no runs, so its entries go by day. */
+function getRunKey({ pairId, trashedAt }: TrashEntry, runs: SyncRun[]): string {
+  const run = runs.find(
+    (candidate) => candidate.pairId === pairId && candidate.startedAt <= trashedAt,
+  );
+  return run?.id ?? `${pairId}:${getDayKey(trashedAt)}`;
+}
+
+/** Shows one section for each run, so that the user can undo that run's deletions together. */
+export function TrashEntryList({
+  entries,
+  reloadEntries,
+  onRestoreAll,
+}: TrashEntryListProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDay, formatSize } = useFormatters();
+  const { formatDayAndTime, formatSize } = useFormatters();
   const { formatLocalPath, getPairName } = usePairLabels();
   const pairs = useAppStore('configuration', (state) => state.pairs);
+  const runs = useAppStore('history', (state) => state.runs);
   const { trash } = useServices();
   const showSnackbar = useSnackbar();
   const restoration = useMutation({
@@ -40,12 +56,21 @@ export function TrashEntryList({ entries, reloadEntries }: TrashEntryListProps):
   });
   const sections = useMemo(
     () =>
-      groupItems(entries, (entry) => getDayKey(entry.trashedAt)).map(([key, items]) => ({
+      groupItems(entries, (entry) => getRunKey(entry, runs)).map(([key, items]) => ({
         key,
-        title: formatDay(items[0].trashedAt),
+        title: formatDayAndTime(items[0].trashedAt),
+        action: items.length > 1 && (
+          <Button
+            label={t('recentlyDeleted.restoreAll.action')}
+            accessibilityLabel={t('recentlyDeleted.restoreAll.label', { count: items.length })}
+            variant="outlined"
+            size="small"
+            onPress={() => onRestoreAll(items)}
+          />
+        ),
         items,
       })),
-    [entries, formatDay],
+    [entries, formatDayAndTime, onRestoreAll, runs, t],
   );
 
   function renderEntry(entry: TrashEntry): ReactElement {

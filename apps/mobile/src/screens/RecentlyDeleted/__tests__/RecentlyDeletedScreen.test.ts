@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl } from '../../../__tests__/support/interactions';
+import { actAndFlush, pressButton, pressControl } from '../../../__tests__/support/interactions';
 import { addConflictingPair } from '../../../__tests__/support/scenarios';
 import { addPair, createTestApp, renderApp, runSync } from '../../../__tests__/support/testApp';
 
@@ -29,7 +29,7 @@ describe('after a remote deletion', () => {
 
   test('lists the files that the run deleted while the screen was open', () => {
     expect(screen.getByText('2 files · 5 B')).toBeOnTheScreen();
-    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Today, 14:32' })).toBeOnTheScreen();
     expect(screen.getByText('Deleted · Notes · 3 B')).toBeOnTheScreen();
   });
 
@@ -72,6 +72,54 @@ describe('after a remote deletion', () => {
     await pressButton('Cancel');
 
     expect(await app.services.trash.listEntries()).toHaveLength(2);
+  });
+});
+
+describe('Restore all', () => {
+  const FILES = Object.fromEntries(
+    Array.from({ length: 200 }, (_, index) => [`${index % 2}/${index}.md`, `note ${index}`]),
+  );
+  let pair;
+
+  /** One run deletes `old.md`, and a later one the 200 `FILES`. */
+  beforeEach(async () => {
+    pair = await addPair(app, { localFiles: { ...FILES, 'old.md': 'old' }, isSynced: true });
+    app.driveStore.files.trashPath('Notes/old.md');
+    await runSync(app, pair);
+    Object.keys(FILES).forEach((path) => app.driveStore.files.trashPath(`Notes/${path}`));
+    await runSync(app, pair);
+    const { heldDeletions } = app.services.stores.reports.getState().reportsByPairId[pair.id];
+    await actAndFlush(() =>
+      app.services.decisions.answerDeletions(pair.id, heldDeletions, 'delete'),
+    );
+    await openRecentlyDeleted();
+    await pressButton('Restore all 200 files');
+  });
+
+  test('returns the files of one run, and of no other', async () => {
+    await pressButton('Restore');
+
+    expect(app.fileSystem.files.readTexts(pair.localUri)).toEqual(FILES);
+    expect(screen.getByText('200 files restored')).toBeOnTheScreen();
+  });
+
+  test('makes the next run upload the files again', async () => {
+    await pressButton('Restore');
+
+    await runSync(app, pair);
+
+    expect(app.driveStore.files.readTexts('Notes')).toEqual(FILES);
+  });
+
+  test('can be repeated after some of the files have failed', async () => {
+    app.fileSystem.faults.readOnlyPaths = [`${pair.localUri}/0`];
+    await pressButton('Restore');
+    expect(screen.getByText(/^Couldn’t restore every file/)).toBeOnTheScreen();
+
+    app.fileSystem.faults.readOnlyPaths = [];
+    await pressButton('Restore');
+
+    expect(app.fileSystem.files.readTexts(pair.localUri)).toEqual(FILES);
   });
 });
 
