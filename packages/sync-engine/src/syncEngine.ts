@@ -6,6 +6,7 @@ import type {
   FileSystem,
   FolderPair,
   HeldDeletion,
+  IsoDateTime,
   LogEntry,
   PairReport,
   PlannedChange,
@@ -97,7 +98,8 @@ export interface LocalTrash {
   restoreEntry(entry: TrashEntry): Promise<string>;
   /** Skips entries that are gone. Continues after a failure, and then rejects with the first. */
   restoreEntries(entries: TrashEntry[]): Promise<void>;
-  deleteAllEntries(): Promise<void>;
+  /** Entries newer than `trashedUntil` stay, because the user has not seen them. */
+  deleteAllEntries(trashedUntil: IsoDateTime): Promise<void>;
   /** Deletes entries older than `RETENTION_DAYS`. */
   pruneEntries(): Promise<void>;
 }

@@ -96,11 +96,20 @@ test('pruning deletes only entries older than 30 days', async () => {
 });
 
 test('emptying deletes every entry', async () => {
-  const { trash, fileSystem } = await createPairWithTrash();
+  const { trash, entry, fileSystem } = await createPairWithTrash();
 
-  await trash.deleteAllEntries();
+  await trash.deleteAllEntries(entry.trashedAt);
 
   expect(fileSystem.files.readTexts(TRASH_DIRECTORY)).toEqual({ '.nomedia': '' });
+});
+
+test('emptying keeps an entry that arrived after the list was shown', async () => {
+  const fixture = await createPairWithTrash();
+  await trashFile(fixture, 'second');
+
+  await fixture.trash.deleteAllEntries(fixture.entry.trashedAt);
+
+  expect(await fixture.readTrash()).toEqual(['second']);
 });
 
 test('a file stays when it cannot be trashed', async () => {

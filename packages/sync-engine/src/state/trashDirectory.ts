@@ -4,7 +4,9 @@ import {
   joinPath,
   MS_PER_DAY,
   RETENTION_DAYS,
+  type EpochMs,
   type FileSystem,
+  type IsoDateTime,
   type TrashEntry,
 } from '@pairfold/domain';
 
@@ -84,12 +86,11 @@ export class TrashDirectory implements LocalTrash {
     }
   };
 
-  deleteAllEntries = async (): Promise<void> => this.deleteEntries(await this.listEntryIds());
+  deleteAllEntries = (trashedUntil: IsoDateTime): Promise<void> =>
+    this.deleteEntriesUntil(Date.parse(trashedUntil));
 
-  pruneEntries = async (): Promise<void> => {
-    const cutoff = Date.now() - RETENTION_DAYS * MS_PER_DAY;
-    await this.deleteEntries((await this.listEntryIds()).filter((id) => getEntryTime(id) < cutoff));
-  };
+  pruneEntries = (): Promise<void> =>
+    this.deleteEntriesUntil(Date.now() - RETENTION_DAYS * MS_PER_DAY);
 
   /** The metadata is written first, so a kill cannot leave a file that is not listed. */
   private async addEntry(
@@ -168,6 +169,11 @@ export class TrashDirectory implements LocalTrash {
     return (await listEntries(this.fileSystem, this.directory))
       .filter(({ name, type }) => type === 'directory' && /^\d+-/.test(name))
       .map(({ name }) => name);
+  }
+
+  private async deleteEntriesUntil(cutoff: EpochMs): Promise<void> {
+    const ids = await this.listEntryIds();
+    await this.deleteEntries(ids.filter((id) => getEntryTime(id) <= cutoff));
   }
 
   private deleteEntries(ids: string[]): Promise<void> {
