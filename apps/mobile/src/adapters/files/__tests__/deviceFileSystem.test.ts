@@ -80,6 +80,27 @@ test('a case-only rename whose second step is refused restores the old name', as
   expect(fs.readdirSync(storageDirectory)).toEqual(['a.txt']);
 });
 
+test('a case-only rename that is killed halfway keeps the name as a suffix', async () => {
+  fs.writeFileSync(path, 'source');
+  pairfoldSystem.renamePath
+    .mockImplementationOnce(async (source, target) => renamePath(source, target))
+    .mockReturnValueOnce(createDeferred().promise);
+
+  void fileSystem.movePath(path, `${storageDirectory}/A.txt`);
+  await flushPromises();
+
+  expect(fs.readdirSync(storageDirectory)).toEqual([expect.stringMatching(/^\w+-A\.txt$/)]);
+});
+
+test('a case-only rename works for a name of the maximum length', async () => {
+  const [name, targetName] = ['a'.repeat(255), 'A'.repeat(255)];
+  fs.writeFileSync(`${storageDirectory}/${name}`, 'source');
+
+  await fileSystem.movePath(`${storageDirectory}/${name}`, `${storageDirectory}/${targetName}`);
+
+  expect(fs.readdirSync(storageDirectory)).toEqual([targetName]);
+});
+
 test.each(['10:30.md', '50% #1?.md'])('copyFile copies a file named %s', async (name) => {
   fs.writeFileSync(`${storageDirectory}/${name}`, 'source');
 
