@@ -1,10 +1,10 @@
 import notifee, { type Notification } from '@notifee/react-native';
-import type { EpochMs } from '@pairfold/domain';
 import pLimit from 'p-limit';
 
 import type { Notifier, ProgressNotification } from '../../ports/notifier';
 import { buildProgress, PROGRESS_CHANNEL } from './notificationContent';
 import {
+  addRunningTime,
   getRemainingMs,
   loadServiceUsage,
   saveServiceUsage,
@@ -12,8 +12,7 @@ import {
 } from './serviceUsage';
 
 interface RunningService {
-  startedAt: EpochMs;
-  usageAtStart: ServiceUsage;
+  usage: ServiceUsage;
   limitTimer: ReturnType<typeof setTimeout> | undefined;
   /** Each ends a headless task of Notifee's, which would otherwise keep timers running. */
   taskResolvers: (() => void)[];
@@ -30,13 +29,13 @@ export function createForegroundService(): Pick<Notifier, 'showProgress' | 'hide
   );
 
   async function startService(notification: Notification): Promise<boolean> {
-    const usageAtStart = await loadServiceUsage();
-    const remainingMs = getRemainingMs(usageAtStart);
+    const usage = { ...(await loadServiceUsage()), runningSince: Date.now() };
+    const remainingMs = getRemainingMs(usage);
     if (remainingMs === 0) {
       return false;
     }
     // Assigned first, because the service's task can start before `displayNotification` resolves.
-    service = { startedAt: Date.now(), usageAtStart, limitTimer: undefined, taskResolvers: [] };
+    service = { usage, limitTimer: undefined, taskResolvers: [] };
     try {
       await notifee.displayNotification(notification);
     } catch {
@@ -47,6 +46,7 @@ export function createForegroundService(): Pick<Notifier, 'showProgress' | 'hide
     if (remainingMs !== null) {
       service.limitTimer = setTimeout(() => void runExclusively(stopService), remainingMs);
     }
+    await saveServiceUsage(usage);
     return true;
   }
 
@@ -65,13 +65,10 @@ export function createForegroundService(): Pick<Notifier, 'showProgress' | 'hide
     if (service === null) {
       return;
     }
-    const { startedAt, usageAtStart, limitTimer, taskResolvers } = service;
+    const { usage, limitTimer, taskResolvers } = service;
     service = null;
     clearTimeout(limitTimer);
-    await saveServiceUsage({
-      ...usageAtStart,
-      usedMs: usageAtStart.usedMs + Date.now() - startedAt,
-    });
+    await saveServiceUsage(addRunningTime(usage));
     await notifee.stopForegroundService();
     taskResolvers.forEach((resolveTask) => resolveTask());
   }

@@ -17,18 +17,32 @@ const USAGE_PATH = joinPath(DocumentDirectoryPath, 'foreground-service.json');
 export interface ServiceUsage {
   version: 1;
   periodStartedAt: EpochMs;
+  /** Excludes the time after `runningSince`. */
   usedMs: number;
+  /** Null after a stop. */
+  runningSince: EpochMs | null;
+}
+
+export function addRunningTime(usage: ServiceUsage): ServiceUsage {
+  const runningMs = usage.runningSince === null ? 0 : Date.now() - usage.runningSince;
+  return { ...usage, usedMs: usage.usedMs + runningMs, runningSince: null };
 }
 
 /** Android starts a new period after 24 hours, or when the service starts from the foreground. */
 export async function loadServiceUsage(): Promise<ServiceUsage> {
-  const emptyUsage: ServiceUsage = { version: 1, periodStartedAt: Date.now(), usedMs: 0 };
+  const emptyUsage: ServiceUsage = {
+    version: 1,
+    periodStartedAt: Date.now(),
+    usedMs: 0,
+    runningSince: null,
+  };
   if (deviceAppLifecycle.isInForeground()) {
     return emptyUsage;
   }
   try {
     const usage = JSON.parse(await deviceFileSystem.readText(USAGE_PATH)) as ServiceUsage;
-    return Date.now() - usage.periodStartedAt < MS_PER_DAY ? usage : emptyUsage;
+    // A killed process records no stop, so its service counts as running until now.
+    return Date.now() - usage.periodStartedAt < MS_PER_DAY ? addRunningTime(usage) : emptyUsage;
   } catch {
     return emptyUsage;
   }

@@ -102,6 +102,19 @@ test('the service stops before two processes together reach six hours', async ()
   expect(await nextService.showProgress(PROGRESS)).toBe(false);
 });
 
+test('the time of a service whose process was killed counts towards the limit', async () => {
+  await service.showProgress(PROGRESS);
+  await jest.advanceTimersByTimeAsync(3 * HOUR_MS);
+  const killedAt = Date.now();
+  jest.clearAllTimers();
+  jest.setSystemTime(killedAt);
+  await createForegroundService().showProgress(PROGRESS);
+
+  await jest.advanceTimersByTimeAsync(2.9 * HOUR_MS);
+
+  expect(notifeeApi.stopForegroundService).toHaveBeenCalledTimes(1);
+});
+
 test.each([
   { apiLevel: 35, appState: 'background', periodAgeHours: 7, isStarted: false },
   { apiLevel: 35, appState: 'background', periodAgeHours: 25, isStarted: true },
