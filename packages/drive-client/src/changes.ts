@@ -1,6 +1,5 @@
 import {
   NotFoundError,
-  TransientError,
   type DriveChange,
   type DriveChangeList,
   type HttpResponse,
@@ -23,9 +22,10 @@ interface ChangeResource {
 }
 
 interface ChangeListResource {
-  changes: ChangeResource[];
+  changes?: ChangeResource[];
   nextPageToken?: string;
-  newStartPageToken?: string;
+  /** Present whenever `nextPageToken` is absent. */
+  newStartPageToken: string;
 }
 
 interface ChangePage extends DriveChangeList {
@@ -43,12 +43,12 @@ function parseChangePage(response: HttpResponse): ChangePage {
   if (isHandleRejected(response)) {
     throw new NotFoundError(`Drive rejected the change cursor with status ${response.status}`);
   }
-  const body = parseBody<ChangeListResource>(response, 'changes');
-  const cursor = body.nextPageToken ?? body.newStartPageToken;
-  if (!cursor) {
-    throw new TransientError('A page of changes has neither nextPageToken nor newStartPageToken');
-  }
-  return { changes: body.changes.flatMap(toDriveChanges), cursor, isLastPage: !body.nextPageToken };
+  const page = parseBody<ChangeListResource>(response, 'nextPageToken', 'newStartPageToken');
+  return {
+    changes: page.changes?.flatMap(toDriveChanges) ?? [],
+    cursor: page.nextPageToken ?? page.newStartPageToken,
+    isLastPage: !page.nextPageToken,
+  };
 }
 
 function parseStartCursor(response: HttpResponse): string {

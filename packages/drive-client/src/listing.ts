@@ -13,7 +13,7 @@ import { assertSuccess, isHandleRejected, parseBody } from './responseErrors';
 const MAX_RESTART_COUNT = 2;
 
 interface FilePage {
-  files: FileResource[];
+  files?: FileResource[];
   nextPageToken?: string;
   incompleteSearch?: boolean;
 }
@@ -28,7 +28,7 @@ export function buildChildrenQuery(parentIds: string[]): string {
 }
 
 function parseFilePage(response: HttpResponse): FilePage {
-  const page = parseBody<FilePage>(response, 'files');
+  const page = parseBody<FilePage>(response, 'files', 'incompleteSearch');
   if (page.incompleteSearch) {
     throw new TransientError('Drive reported incompleteSearch, so the listing may lack items');
   }
@@ -51,7 +51,7 @@ export async function searchPages(
       pageToken && isHandleRejected(response) ? null : parseFilePage(response),
     );
     if (page) {
-      onPage(page.files.map(toDriveFile));
+      onPage(page.files?.map(toDriveFile) ?? []);
       if (!page.nextPageToken) {
         return;
       }

@@ -79,12 +79,16 @@ export function assertSuccess(response: HttpResponse): void {
   }
 }
 
-/** Throws unless the response is a success whose JSON body has `requiredField`. */
-export function parseBody<Body>(response: HttpResponse, requiredField: keyof Body & string): Body {
+/** Throws unless the response is a success whose JSON body has one of `expectedFields`. */
+export function parseBody<Body>(
+  response: HttpResponse,
+  ...expectedFields: (keyof Body & string)[]
+): Body {
   assertSuccess(response);
   const body = parseJsonObject(response.bodyText);
-  if (!body || !(requiredField in body)) {
-    throw new TransientError(`Drive response ${response.status} lacks the field ${requiredField}`);
+  if (!body || !expectedFields.some((field) => field in body)) {
+    const fieldNames = expectedFields.join(' or ');
+    throw new TransientError(`Drive response ${response.status} has no field ${fieldNames}`);
   }
   return body as Body;
 }

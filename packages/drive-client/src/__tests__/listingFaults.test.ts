@@ -93,6 +93,12 @@ test.each([{}, { files: [], incompleteSearch: true }])('list rejects the body %j
   await expect(store.list('root')).rejects.toBeInstanceOf(TransientError);
 });
 
+test('list accepts a complete page that omits its empty array', async () => {
+  const { store } = await createScriptedClient(() => ({ incompleteSearch: false }));
+
+  expect(await store.list('root')).toEqual([]);
+});
+
 test('a retry in runRequest repeats only the failed page', async () => {
   const { store, server, injectFault } = await createTreeFixture(6, 0);
   server.faults.maxPageSize = 2;
@@ -139,4 +145,16 @@ test('listChanges ignores entries about shared drives', async () => {
   }));
 
   expect(await store.listChanges('1')).toEqual({ changes: [], cursor: '2' });
+});
+
+test('listChanges accepts a page that omits its empty array', async () => {
+  const { store } = await createScriptedClient(() => ({ newStartPageToken: '2' }));
+
+  expect(await store.listChanges('1')).toEqual({ changes: [], cursor: '2' });
+});
+
+test('listChanges rejects a page without a cursor', async () => {
+  const { store } = await createScriptedClient(() => ({ changes: [] }));
+
+  await expect(store.listChanges('1')).rejects.toBeInstanceOf(TransientError);
 });
