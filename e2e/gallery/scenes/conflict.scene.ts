@@ -1,13 +1,21 @@
-import { defineScene } from '../defineScene';
+import { defineScene, type SceneDriver } from '../defineScene';
+
+function waitUntilChoicesEnabled({ page }: SceneDriver): Promise<void> {
+  return page.getByRole('button', { name: 'Keep local', disabled: false }).waitFor();
+}
 
 defineScene('conflict-one', {
   setUp: ({ sample }) => sample.raiseConflicts(1),
+  runSteps: waitUntilChoicesEnabled,
   expectedText: 'Changed in both places',
 });
 
 defineScene('conflict-several', {
   setUp: ({ sample }) => sample.raiseConflicts(20),
-  runSteps: (app) => app.pressControl('checkbox', 'Apply to all in this run'),
+  runSteps: async (app) => {
+    await waitUntilChoicesEnabled(app);
+    await app.pressControl('checkbox', 'Apply to all in this run');
+  },
   expectedText: '1 of 20',
   formats: ['default', 'small-es', 'zh'],
 });
@@ -19,6 +27,7 @@ defineScene('conflict-deleted-on-one-side', {
     fakes.driveStore.files.trashPath('/Notes/Ideas.md');
     await services.sync.syncAll();
   },
+  runSteps: waitUntilChoicesEnabled,
   expectedText: 'Changed and deleted',
   formats: ['default', 'small-es'],
 });

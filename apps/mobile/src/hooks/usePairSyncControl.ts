@@ -4,23 +4,23 @@ import { useServices } from './useServices';
 
 interface PairSyncControl {
   isActive: boolean;
-  /** False for a pair that the queue would skip. */
   isAvailable: boolean;
   /** Stops an active pair, and starts any other. */
   toggleSync: () => void;
 }
 
-export function usePairSyncControl({
-  id,
-  status,
-  syncType,
-  lastError,
-}: FolderPair): PairSyncControl {
+/** False for a pair that the queue would skip. */
+export function canSyncPair({ syncType, lastError }: FolderPair): boolean {
+  return syncType !== 'disabled' && lastError !== 'account_mismatch';
+}
+
+export function usePairSyncControl(pair: FolderPair): PairSyncControl {
+  const { id, status } = pair;
   const { sync } = useServices();
   const isActive = status === 'queued' || status === 'syncing';
   return {
     isActive,
-    isAvailable: syncType !== 'disabled' && lastError !== 'account_mismatch',
+    isAvailable: canSyncPair(pair),
     toggleSync: () => void (isActive ? sync.stopPair(id) : sync.syncPair(id)),
   };
 }

@@ -1,6 +1,8 @@
 import { containsPath, getBaseName, joinPath, type FolderPair } from '@pairfold/domain';
 import type { TFunction } from 'i18next';
 
+import { REMOVABLE_VOLUME_PATTERN } from '../ports/storageAccess';
+
 export interface PairLabels {
   /** "Camera", or the storage's name for the root of a volume. */
   getPairName: (pair: Pick<FolderPair, 'localUri'>) => string;
@@ -12,15 +14,12 @@ export interface PairLabels {
   describeLocations: (pair: Pick<FolderPair, 'localUri' | 'remotePath'>) => string;
 }
 
-/** Matches by shape, because the volume of a removed SD card is no longer listed. */
-const REMOVABLE_VOLUME_PATH = /^\/storage\/(?!emulated(\/|$))[^/]+/;
-
 export function createPairLabels(t: TFunction, primaryStoragePath: string): PairLabels {
   function formatLocalPath(absolutePath: string): string {
     if (containsPath(primaryStoragePath, absolutePath)) {
       return absolutePath.slice(primaryStoragePath.length + 1) || t('pair.storage.primary');
     }
-    return absolutePath.replace(REMOVABLE_VOLUME_PATH, t('pair.storage.sdcard'));
+    return absolutePath.replace(REMOVABLE_VOLUME_PATTERN, t('pair.storage.sdcard'));
   }
 
   function formatRemotePath(remotePath: string): string {

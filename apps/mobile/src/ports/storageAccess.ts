@@ -1,3 +1,6 @@
+/** Matches a volume's root by its shape, because a removed SD card is no longer listed. */
+export const REMOVABLE_VOLUME_PATTERN = /^\/storage\/(?!emulated(\/|$))[^/]+/;
+
 export interface StorageVolume {
   /** Canonical path of the volume's root. */
   path: string;

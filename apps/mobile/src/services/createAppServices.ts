@@ -74,7 +74,8 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
       listEntries: async () => (await getEngine()).trash.listEntries(),
       restoreEntry: async (entry) => (await getEngine()).trash.restoreEntry(entry),
       restoreEntries: async (entries) => (await getEngine()).trash.restoreEntries(entries),
-      deleteAllEntries: async () => (await getEngine()).trash.deleteAllEntries(),
+      deleteAllEntries: async (trashedUntil) =>
+        (await getEngine()).trash.deleteAllEntries(trashedUntil),
     },
     device,
     diagnostics: { shareDiagnostics: () => shareDiagnostics(context) },

@@ -13,8 +13,7 @@ interface StateFile {
 
 /**
  * With `keepsCopies`, two more files accompany `path`. `.mirror` has the same content. `.previous`
- * is the file as this process found it: nothing calls fsync, so a power loss can empty every file
- * that was written in the preceding seconds.
+ * is the file as this process found it, for a fault that damages every recently written file.
  */
 export function createStateFile(
   fileSystem: FileSystem,

@@ -1,4 +1,5 @@
 import { generateContent } from '@pairfold/dev/fakes/fileContent';
+import { SECOND_TEST_ACCOUNT } from '@pairfold/dev/testAccounts';
 
 import { pressButton } from './interactions';
 import { addPair, runSync } from './testApp';
@@ -53,4 +54,10 @@ export async function selectDirectory(relativePath) {
     await pressButton(name);
   }
   await pressButton(`Select “${names.at(-1)}”`);
+}
+
+export async function signInToSecondAccount({ services, oauthConsent }) {
+  await services.account.signOut();
+  oauthConsent.accountId = SECOND_TEST_ACCOUNT.id;
+  await services.account.signIn();
 }

@@ -19,7 +19,7 @@ import { ConflictChoices } from './ConflictChoices';
 import { ConflictVersions } from './ConflictVersions';
 import { useCooldown } from './useCooldown';
 
-/** Longer than a double tap, whose second press would answer a conflict that nobody has seen. */
+/** A double tap, or a tap aimed at the screen behind, must not answer an unseen conflict. */
 const ANSWER_COOLDOWN_MS = 400;
 
 /** Mounted once above all screens, and open while the prompt store holds a conflict. */
@@ -31,7 +31,7 @@ export function ConflictSheet(): ReactElement | null {
   const prompt = useLastDefined(activePrompt);
   const pair = usePair(prompt?.pairId);
   const [appliesToAll, setAppliesToAll] = useState(false);
-  const { isCoolingDown, startCooldown } = useCooldown(ANSWER_COOLDOWN_MS);
+  const isCoolingDown = useCooldown(activePrompt?.conflict, ANSWER_COOLDOWN_MS);
   if (prompt === null) {
     return null;
   }
@@ -42,7 +42,6 @@ export function ConflictSheet(): ReactElement | null {
 
   function submitChoice(choice: ConflictChoice): void {
     decisions.answerConflict(choice, appliesToAll);
-    startCooldown();
     // Another pair's conflicts can follow at once, and must not inherit the checkbox.
     setAppliesToAll(false);
   }

@@ -1,19 +1,13 @@
 import { useEffect, useState } from 'react';
 
-interface Cooldown {
-  /** True for `durationMs` after `startCooldown`. */
-  isCoolingDown: boolean;
-  startCooldown: () => void;
-}
+/** Returns true for `durationMs` after each change of `value`. */
+export function useCooldown(value: object | undefined, durationMs: number): boolean {
+  const [debouncedValue, setDebouncedValue] = useState<object>();
 
-export function useCooldown(durationMs: number): Cooldown {
-  const [isCoolingDown, setIsCoolingDown] = useState(false);
   useEffect(() => {
-    if (!isCoolingDown) {
-      return;
-    }
-    const timer = setTimeout(() => setIsCoolingDown(false), durationMs);
+    const timer = setTimeout(() => setDebouncedValue(value), durationMs);
     return () => clearTimeout(timer);
-  }, [durationMs, isCoolingDown]);
-  return { isCoolingDown, startCooldown: () => setIsCoolingDown(true) };
+  }, [durationMs, value]);
+
+  return debouncedValue !== value;
 }

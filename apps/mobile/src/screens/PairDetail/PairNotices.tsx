@@ -9,6 +9,7 @@ import { SYNC_ERROR_ICONS } from '../../components/syncAppearances';
 import { WaitingForWifiNotice } from '../../components/WaitingForWifiNotice';
 import { usePairReport } from '../../hooks/usePair';
 import { usePairCondition } from '../../hooks/usePairCondition';
+import { canSyncPair } from '../../hooks/usePairSyncControl';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServices } from '../../hooks/useServices';
 import { useSyncErrorAction } from '../../hooks/useSyncErrorAction';
@@ -34,22 +35,20 @@ function ErrorNotice({ pair, errorCode }: ErrorNoticeProps): ReactElement {
 }
 
 /** Everything that the pair needs from the user, each with the action that provides it. */
-export function PairNotices({ pair }: { pair: FolderPair }): ReactElement | null {
+export function PairNotices({ pair }: { pair: FolderPair }): ReactElement {
   const { t } = useTranslation();
   const { decisions } = useServices();
   const navigation = useRootNavigation();
   const condition = usePairCondition(pair);
   const { conflicts, heldDeletions } = usePairReport(pair.id);
-  if (condition === 'disabled') {
-    return null;
-  }
+
   return (
     <>
       {condition === 'waiting' && <WaitingForWifiNotice />}
       {condition === 'error' && (
         <ErrorNotice pair={pair} errorCode={pair.lastError ?? 'unexpected'} />
       )}
-      {conflicts.length > 0 && (
+      {canSyncPair(pair) && conflicts.length > 0 && (
         <Notice
           tone="warning"
           icon={TriangleAlert}
@@ -61,7 +60,7 @@ export function PairNotices({ pair }: { pair: FolderPair }): ReactElement | null
           }}
         />
       )}
-      {heldDeletions.length > 0 && (
+      {canSyncPair(pair) && heldDeletions.length > 0 && (
         <Notice
           tone="warning"
           icon={ShieldAlert}

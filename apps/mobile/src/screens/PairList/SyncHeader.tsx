@@ -6,8 +6,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useAllPairConditions, type PairCondition } from '../../hooks/usePairCondition';
+import { canSyncPair } from '../../hooks/usePairSyncControl';
 import { useServices } from '../../hooks/useServices';
 
 const ACTIVE_CONDITIONS: PairCondition[] = ['queued', 'syncing'];
@@ -48,6 +50,7 @@ export function SyncHeader(): ReactElement {
   const { t } = useTranslation();
   const { sync } = useServices();
   const isIconOnly = useIsCompactLayout(MIN_LABELLED_WIDTH);
+  const hasSyncablePair = useAppStore('configuration', ({ pairs }) => pairs.some(canSyncPair));
   const conditions = useAllPairConditions();
   const enabledConditions = conditions.filter((condition) => condition !== 'disabled');
   const summary =
@@ -70,7 +73,7 @@ export function SyncHeader(): ReactElement {
             label={t('pairList.sync')}
             icon={RefreshCw}
             isIconOnly={isIconOnly}
-            isDisabled={enabledConditions.length === 0}
+            isDisabled={!hasSyncablePair}
             onPress={() => void sync.syncAll()}
           />
         )

@@ -1,4 +1,5 @@
 import type { TrashEntry } from '@pairfold/domain';
+import { max } from 'date-fns/max';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
@@ -49,6 +50,8 @@ export function DeleteAllDialog({
   const { t } = useTranslation();
   const { trash } = useServices();
   const size = useFormatters().formatSize(sumField(entries, 'size'));
+  // A run can trash more files, which the user has not seen, while the dialog is open.
+  const trashedUntil = max(entries.map(({ trashedAt }) => trashedAt)).toISOString();
   return (
     <MutationDialog
       title={t('recentlyDeleted.deleteAll.title')}
@@ -57,7 +60,7 @@ export function DeleteAllDialog({
       message={t('recentlyDeleted.deleteAll.message', { count: entries.length, size })}
       confirmLabel={t('recentlyDeleted.deleteAll.action')}
       failureMessage={t('recentlyDeleted.deleteAll.failed')}
-      mutationFn={() => trash.deleteAllEntries().finally(reloadEntries)}
+      mutationFn={() => trash.deleteAllEntries(trashedUntil).finally(reloadEntries)}
       onClosed={onClosed}
     />
   );

@@ -1,10 +1,7 @@
 import { containsPath, type LocalStorage } from '@pairfold/domain';
 
-import type { StorageAccess } from '../../ports/storageAccess';
+import { REMOVABLE_VOLUME_PATTERN, type StorageAccess } from '../../ports/storageAccess';
 import type { LocalSelection } from '../appServices';
-
-/** Android mounts a card under its volume serial, which identifies one that is removed, too. */
-const REMOVABLE_VOLUME_PATTERN = /^\/storage\/[0-9A-F]{4}[0-9A-F-]{5,}(\/|$)/i;
 
 async function getLocalStorage(storageAccess: StorageAccess, path: string): Promise<LocalStorage> {
   if (containsPath(storageAccess.primaryStoragePath, path)) {

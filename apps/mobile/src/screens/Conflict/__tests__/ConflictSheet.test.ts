@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   actAndFlush,
@@ -8,7 +8,12 @@ import {
   pressHardwareBack,
 } from '../../../__tests__/support/interactions';
 import { addConflictingPair } from '../../../__tests__/support/scenarios';
-import { createTestApp, getLocalPath, renderApp } from '../../../__tests__/support/testApp';
+import {
+  createTestApp,
+  getLocalPath,
+  getPairs,
+  renderApp,
+} from '../../../__tests__/support/testApp';
 
 async function openConflicts(fileNames, prepareApp) {
   const app = await createTestApp();
@@ -80,6 +85,17 @@ test('a double tap answers only one conflict', async () => {
   await pressButton('Keep local');
 
   expect(screen.getByText('2 of 3')).toBeOnTheScreen();
+});
+
+test('a tap that lands while the sheet opens answers nothing', async () => {
+  const app = await openConflicts(['a.md', 'b.md']);
+  await pressHardwareBack();
+
+  act(() => app.services.decisions.promptConflicts(getPairs(app)[0].id));
+  await flushTimers(200);
+  await pressButton('Keep remote');
+
+  expect(screen.getByText('1 of 2')).toBeOnTheScreen();
 });
 
 test('"Apply to all in this run" answers the remaining conflicts', async () => {

@@ -1,5 +1,4 @@
 import { generateContent } from '@pairfold/dev/fakes/fileContent';
-import { SECOND_TEST_ACCOUNT } from '@pairfold/dev/testAccounts';
 import { QuotaExceededError } from '@pairfold/domain';
 import { screen } from '@testing-library/react-native';
 
@@ -8,6 +7,7 @@ import {
   addConflictingPair,
   addPairWithHeldDeletions,
   selectDirectory,
+  signInToSecondAccount,
 } from '../../../__tests__/support/scenarios';
 import {
   addPair,
@@ -30,12 +30,6 @@ async function openFailedPair(injectFault) {
   await runSync(app, pair);
   await openNotesDetail(app);
   return app;
-}
-
-async function signInToSecondAccount({ services, oauthConsent }) {
-  await services.account.signOut();
-  oauthConsent.accountId = SECOND_TEST_ACCOUNT.id;
-  await services.account.signIn();
 }
 
 test('a missing permission offers "Grant access", and syncs once it is granted', async () => {
@@ -100,6 +94,16 @@ test('a change of the sync type does not assign the pair to another account', as
   await pressButton('Save');
 
   expect(getPairs(app)).toMatchObject([{ syncType: 'upload_only', lastError: 'account_mismatch' }]);
+});
+
+test('the pair of another account asks no question that it could not act on', async () => {
+  const app = await createTestApp();
+  await addPairWithHeldDeletions(app);
+  await signInToSecondAccount(app);
+
+  await openNotesDetail(app);
+
+  expect(screen.queryByRole('button', { name: 'Review deletions' })).not.toBeOnTheScreen();
 });
 
 test('a full drive offers Retry', async () => {

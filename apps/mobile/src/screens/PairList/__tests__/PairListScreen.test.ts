@@ -8,6 +8,7 @@ import {
   addPairWithHeldDeletions,
   addSlowCameraPair,
   PHOTOS,
+  signInToSecondAccount,
 } from '../../../__tests__/support/scenarios';
 import { addPair, createTestApp, getRuns, renderApp } from '../../../__tests__/support/testApp';
 
@@ -51,6 +52,16 @@ test('Sync is disabled while every pair is disabled', async () => {
   await renderCameraPair({ syncType: 'disabled' });
 
   expect(findCardText('Camera', 'Not syncing')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Sync' })).toBeDisabled();
+});
+
+test('Sync is disabled while every pair belongs to another account', async () => {
+  const app = await createTestApp();
+  await addCameraPair(app);
+  await signInToSecondAccount(app);
+
+  await renderApp(app);
+
   expect(screen.getByRole('button', { name: 'Sync' })).toBeDisabled();
 });
 

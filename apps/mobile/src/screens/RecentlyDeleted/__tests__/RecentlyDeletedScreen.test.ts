@@ -67,6 +67,20 @@ describe('after a remote deletion', () => {
     expect(await app.services.trash.listEntries()).toEqual([]);
   });
 
+  test('Empty keeps a file that a run trashes while the confirmation is open', async () => {
+    await pressButton('Empty');
+    app.driveStore.files.writeFile('Notes/c.md', 'c');
+    await runSync(app, pair);
+    app.driveStore.files.trashPath('Notes/c.md');
+    await runSync(app, pair);
+
+    await pressButton('Empty');
+
+    expect(await app.services.trash.listEntries()).toMatchObject([
+      { originalPath: `${pair.localUri}/c.md` },
+    ]);
+  });
+
   test('cancelling Empty keeps every entry', async () => {
     await pressButton('Empty');
     await pressButton('Cancel');
