@@ -26,6 +26,9 @@ const OPTION_TYPES = {
   'confirm-deletions': { type: 'boolean' },
 } as const;
 
+/** The drive chooses these values, so they can start with any character. */
+const OPAQUE_OPTIONS = ['--remote-folder-id', '--access-token'];
+
 type StringOptionName = Exclude<keyof typeof OPTION_TYPES, 'confirm-deletions'>;
 
 export interface CliOptions {
@@ -46,9 +49,20 @@ function getCanonicalPath(path: string): string {
     : join(getCanonicalPath(dirname(path)), basename(path));
 }
 
+/** `parseArgs` accepts a value that starts with a hyphen only in the form `--name=value`. */
+function inlineOpaqueValues(cliArguments: string[]): string[] {
+  const [name, value, ...remainingArguments] = cliArguments;
+  if (name === undefined || value === undefined) {
+    return cliArguments;
+  }
+  return OPAQUE_OPTIONS.includes(name)
+    ? [`${name}=${value}`, ...inlineOpaqueValues(remainingArguments)]
+    : [name, ...inlineOpaqueValues([value, ...remainingArguments])];
+}
+
 /** Throws an error that names the offending option. */
 export function parseCliOptions(cliArguments: string[]): CliOptions {
-  const { values } = parseArgs({ args: cliArguments, options: OPTION_TYPES });
+  const { values } = parseArgs({ args: inlineOpaqueValues(cliArguments), options: OPTION_TYPES });
 
   function getValue(name: StringOptionName): string {
     const value = values[name];

@@ -50,6 +50,15 @@ test.each([
   expect(() => parseCliOptions(buildArguments({ [name]: value }))).toThrow(name);
 });
 
+test('accepts an ID and a token that start with a hyphen', () => {
+  const cliArguments = buildArguments({ '--remote-folder-id': '-id', '--access-token': '--token' });
+
+  expect(parseCliOptions(cliArguments)).toMatchObject({
+    remoteFolderId: '-id',
+    accessToken: '--token',
+  });
+});
+
 test('resolves a symbolic link above a missing directory', async () => {
   const directory = await createTestDirectory();
   await mkdir(`${directory}/real`);
