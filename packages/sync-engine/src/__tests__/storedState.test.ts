@@ -23,6 +23,12 @@ const DAMAGES = [
   ['of a later version', (text) => text.replaceAll('{"version":1', '{"version":2')],
 ];
 
+const INDEX_DAMAGES = [
+  ...DAMAGES,
+  ['corrupt in a path', (text) => text.replace(/("(path|localUri)":")./g, '$1?')],
+  ['corrupt in an ID', (text) => text.replace(/("(id|remoteFolderId)":")./g, '$1?')],
+];
+
 function editStateFiles({ fileSystem: { files } }, namePart, editText) {
   const stateFiles = Object.entries(files.readTexts(STATE_DIRECTORY));
   const selectedFiles = stateFiles.filter(([path]) => path.includes(namePart));
@@ -37,7 +43,7 @@ describe.each([
   ['journal', 3],
   ['snapshot', SNAPSHOT_FILE_COUNT],
 ])('a %s file', (namePart, fileCount) => {
-  test.each(DAMAGES)('that is %s causes no deletion', async (_, damageText) => {
+  test.each(INDEX_DAMAGES)('that is %s causes no deletion', async (_, damageText) => {
     const files = generateFiles(fileCount);
     const fixture = await createSyncedPair('two_way_confirm', files);
     fixture.local.deletePaths('file0.txt');

@@ -1,4 +1,4 @@
-import { getBaseName, getParentPath } from '@pairfold/domain';
+import { getParentPath } from '@pairfold/domain';
 
 import type {
   CreateLocalDirectoryOperation,
@@ -27,13 +27,12 @@ export async function createLocalDirectory(
 
 export async function createRemoteDirectory(
   context: ExecutionContext,
-  { path }: CreateRemoteDirectoryOperation,
+  { path, remoteName: name }: CreateRemoteDirectoryOperation,
 ): Promise<void> {
   const { intents } = context.state;
   const parentId = getRemoteParentId(context, path);
   await context.rootMembership.checkInsideRoot(parentId);
 
-  const name = getBaseName(path);
   const generatedId = await context.fileIds.getIdForCreate({ path, parentId, name }, 'directory');
   const row: IndexRow = {
     path,

@@ -87,17 +87,17 @@ export async function discardPartialFile(
   }
 }
 
-/** Stores the drive's version of `path` in the local trash, before that version is lost. */
+/** Stores the drive's version of `path` in the local trash, and resolves with its path there. */
 export async function saveRemoteVersion(
   context: ExecutionContext,
   path: string,
   remote: DriveFile,
-): Promise<void> {
+): Promise<string> {
   const { pair, getAbsolutePath } = context;
   const temporaryPath = getAbsolutePath(getTemporaryPath(pair, path, remote.md5, 'trash'));
   try {
     await fetchContent(context, { remote, temporaryPath });
-    await context.trash.moveToTrash(temporaryPath, {
+    return await context.trash.moveToTrash(temporaryPath, {
       pairId: pair.id,
       originalPath: getAbsolutePath(path),
       reason: 'replaced',

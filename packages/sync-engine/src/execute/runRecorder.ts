@@ -1,6 +1,6 @@
 import type { FailureReason, LogAction, LogMessage, SyncRun, UnsyncedItem } from '@pairfold/domain';
 
-import { BlockedPaths } from '../plan/blockedPaths';
+import { BlockedPaths, type OperationPaths } from '../plan/blockedPaths';
 import { getSubject, isTransfer, type Operation } from '../plan/syncPlan';
 import type { SyncLog } from '../state/syncLog';
 
@@ -15,7 +15,8 @@ const STOP_REASONS = { upload: 'drive_full', download: 'device_full' } as const;
 
 /** Records the outcome of each operation in the SyncRun's counts and in the log. */
 export class RunRecorder {
-  readonly failures: UnsyncedItem[] = [];
+  /** By relative path. */
+  readonly failures = new Map<string, UnsyncedItem>();
   /** A failed operation has had its retries, so later plans of the same run leave it alone. */
   readonly failedPaths = new BlockedPaths();
 
@@ -67,9 +68,19 @@ export class RunRecorder {
   }
 
   recordFailure(operation: Operation, reason: FailureReason): void {
-    this.failures.push({ relativePath: operation.path, category: 'failed', reason });
+    this.recordFailedPaths(operation, reason, getLoggedSize(operation));
+  }
+
+  recordFailedPaths(
+    paths: OperationPaths,
+    reason: FailureReason,
+    size: number | null = null,
+  ): void {
+    const relativePath = paths.path;
+    this.failedPaths.addOperation(paths);
+    this.failures.set(relativePath, { relativePath, category: 'failed', reason });
     if (!this.stopReasons.has(reason)) {
-      this.logOperation(operation, 'error', reason);
+      this.addLogEntry('error', reason, relativePath, size);
     }
     if (reason === 'drive_full' || reason === 'device_full') {
       this.stopReasons.add(reason);
@@ -87,7 +98,11 @@ export class RunRecorder {
   }
 
   private logOperation(operation: Operation, action: LogAction, message: LogMessage): void {
-    const { isDirectory, size } = getSubject(operation);
-    this.addLogEntry(action, message, operation.path, isDirectory ? null : size);
+    this.addLogEntry(action, message, operation.path, getLoggedSize(operation));
   }
+}
+
+function getLoggedSize(operation: Operation): number | null {
+  const { isDirectory, size } = getSubject(operation);
+  return isDirectory ? null : size;
 }

@@ -9,7 +9,7 @@ import type { UploadOperation } from '../plan/syncPlan';
 import type { Attempt } from '../scheduling/retryTransient';
 import { isLargeTransfer } from '../scheduling/transferLimiter';
 import type { UploadIntent } from '../state/intentJournal';
-import { ChecksumMismatchError, PreconditionError } from '../syncErrors';
+import { ChecksumMismatchError, isFatalError, PreconditionError } from '../syncErrors';
 import {
   checkTransferAllowed,
   commitRow,
@@ -17,7 +17,6 @@ import {
   recordWrittenFile,
   type ExecutionContext,
 } from './executionContext';
-import { saveRemoteVersion } from './fetchContent';
 import {
   assertRemoteState,
   checkLocalContent,
@@ -25,70 +24,27 @@ import {
   hashLocalFile,
   rejectLocalContent,
 } from './preconditions';
+import { prepareUpload } from './prepareUpload';
 
 export async function uploadFile(
   context: ExecutionContext,
   operation: UploadOperation,
 ): Promise<void> {
-  const { path, savesReplacedFile } = operation;
-  const parentId = getRemoteParentId(context, path);
-  const remote = operation.remote && { ...operation.remote, parentId };
+  const parentId = getRemoteParentId(context, operation.path);
   await checkTransferAllowed(context);
-  if (!remote) {
+  if (!operation.remote) {
     await context.rootMembership.checkInsideRoot(parentId);
   }
 
-  const intent = await prepareIntent(context, operation, parentId);
-  if (remote && savesReplacedFile && intent.uploadUri === null) {
-    await saveRemoteVersion(context, path, remote);
-  }
+  const intent = await prepareUpload(context, operation, parentId);
   await new Upload(context, operation, parentId, intent).runUpload();
-}
-
-/** Continues the intent of an interrupted upload when neither side has changed since. */
-async function prepareIntent(
-  context: ExecutionContext,
-  { path, local, remote, remoteName }: UploadOperation,
-  parentId: string,
-): Promise<UploadIntent> {
-  const name = remote?.name ?? remoteName;
-  const fileId =
-    remote?.id ?? (await context.fileIds.getIdForCreate({ path, parentId, name }, 'file'));
-  const replacedMd5 = remote?.md5 ?? null;
-  const previous = context.state.intents.getIntent(path);
-  const isResumed =
-    previous?.type === 'upload' &&
-    previous.uploadUri !== null &&
-    previous.fileId === fileId &&
-    previous.replacedMd5 === replacedMd5 &&
-    previous.row.size === local.size &&
-    previous.row.localModifiedAt === local.modifiedAt;
-
-  return {
-    type: 'upload',
-    path,
-    fileId,
-    replacedMd5,
-    uploadUri: isResumed ? previous.uploadUri : null,
-    row: {
-      path,
-      type: 'file',
-      size: local.size,
-      md5: isResumed ? previous.row.md5 : null,
-      localModifiedAt: local.modifiedAt,
-      remoteFileId: fileId,
-      remoteParentId: parentId,
-      remoteName: name,
-      remoteModifiedAt: local.modifiedAt,
-      syncedAt: local.hashedAt ?? Date.now(),
-    },
-  };
 }
 
 /** One upload, over all of its attempts. */
 class Upload {
   private readonly hashing: Promise<string>;
   private isHashed = false;
+  private wasRetried = false;
   private maxAcceptedBytes = 0;
 
   constructor(
@@ -115,8 +71,7 @@ class Upload {
     try {
       file = await context.runRequest((attempt) => this.sendFile(attempt));
     } catch (error) {
-      const wasRefused = error instanceof ForbiddenError || error instanceof QuotaExceededError;
-      if (wasRefused && this.intent.uploadUri === null) {
+      if (this.isIntentObsolete(error)) {
         await context.state.intents.closeIntent(path);
       } else if (error instanceof FileSystemError) {
         await checkLocalStat(context, path, local);
@@ -136,11 +91,24 @@ class Upload {
     throw new ChecksumMismatchError(`MD5 of uploaded ${path} is ${file.md5}, expected ${md5}`);
   }
 
+  /** True after a refusal that proves that nothing was written, and leaves nothing to continue. */
+  private isIntentObsolete(error: unknown): boolean {
+    if (this.wasRetried || this.intent.replacedCopyPath || isFatalError(error)) {
+      return false;
+    }
+    // The refusal may concern the pre-generated ID. A full drive can still resume its session.
+    return (
+      error instanceof ForbiddenError ||
+      (error instanceof QuotaExceededError && this.intent.uploadUri === null)
+    );
+  }
+
   private async sendFile({ isRetry, signal, resetFailureCount }: Attempt): Promise<DriveFile> {
     const { context, operation, parentId } = this;
     const { path, local, remote } = operation;
     const { fileId, row } = this.intent;
     if (isRetry) {
+      this.wasRetried = true;
       await checkTransferAllowed(context);
     }
     if (!isLargeTransfer(local.size)) {

@@ -43,8 +43,9 @@ export function* applyDeletionGuard(plan: SyncPlan, rows: Iterable<IndexRow>): S
 
   const guarded: GuardedPlan = { ...plan, operations: [], replacements: [], heldOperations: [] };
   const heldPaths = new BlockedPaths();
-  const isHeld = ({ row }: DeleteOperation): boolean =>
-    isMassDeletion || row.deletion === 'held' || row.type === 'directory';
+  // A directory is planned after its contents, so a held file blocks the directories above it.
+  const isHeld = (operation: DeleteOperation): boolean =>
+    isMassDeletion || operation.row.deletion === 'held' || heldPaths.isBlocked(operation);
   yield* visitEach(plan.operations, (operation) => {
     if (isUnconfirmedDeletion(operation) && isHeld(operation)) {
       guarded.heldOperations.push(operation);

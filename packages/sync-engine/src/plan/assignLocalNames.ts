@@ -31,18 +31,22 @@ export function* assignLocalNames(
     return row?.remoteParentId === file.parentId ? row : undefined;
   }
 
-  /** Lower wins the plain name: the file indexed under it, then the one with the local content. */
+  /** Lower wins the plain name: the file indexed under it, then the closest to the local item. */
   function getRank(file: DriveFile, key: string): number {
     const row = getRowInDirectory(file);
     if (row && getNameKey(getBaseName(row.path)) === key) {
       return 0;
+    }
+    const local = parent.children?.get(key)?.local;
+    if (local && local.type !== file.type) {
+      return 4;
     }
     if (file.type === 'directory') {
       // A directory has no MD5, but a local one with its suffix shows that it had no plain name.
       const suffixedKey = getNameKey(addIdSuffix(file, () => false));
       return parent.children?.get(suffixedKey)?.local ? 3 : 2;
     }
-    return parent.children?.get(key)?.local?.md5 === file.md5 ? 1 : 2;
+    return local?.md5 === file.md5 ? 1 : 2;
   }
 
   // An indexed file keeps its local name for as long as it keeps its name on the drive.

@@ -1,12 +1,18 @@
 import { getPathKey, listAncestorPaths } from '../names/pathKey';
 import type { Operation } from './syncPlan';
 
+/** The paths on which an operation, or its intent, acts. */
+export interface OperationPaths {
+  path: string;
+  sourcePath?: string;
+}
+
 /** The paths of operations that did not run, on which other operations may depend. */
 export class BlockedPaths {
   private readonly blockedKeys = new Set<string>();
   private readonly ancestorKeys = new Set<string>();
 
-  addOperation(operation: Operation): void {
+  addOperation(operation: OperationPaths): void {
     for (const key of listKeys(operation)) {
       this.blockedKeys.add(key);
       listAncestorPaths(key).forEach((ancestorKey) => this.ancestorKeys.add(ancestorKey));
@@ -26,7 +32,6 @@ export class BlockedPaths {
   }
 }
 
-function listKeys(operation: Operation): string[] {
-  const paths = 'sourcePath' in operation ? [operation.sourcePath] : [];
-  return [...paths, operation.path].map(getPathKey);
+function listKeys({ path, sourcePath }: OperationPaths): string[] {
+  return (sourcePath === undefined ? [path] : [sourcePath, path]).map(getPathKey);
 }

@@ -13,7 +13,10 @@ type BothVersions = Pick<RenameCopyOperation, 'local' | 'remote'>;
 export function planUpload(
   { plan }: Planner,
   node: PathNode,
-  { resolution, remoteName = node.name }: { resolution?: Resolution; remoteName?: string } = {},
+  {
+    resolution,
+    remoteName = getRemoteName(node),
+  }: { resolution?: Resolution; remoteName?: string } = {},
 ): Presence {
   const { local, remote } = node;
   if (local) {
@@ -34,6 +37,22 @@ export function planDownload({ plan }: Planner, node: PathNode, resolution?: Res
     });
   }
   return ON_BOTH_SIDES;
+}
+
+/** Creates the directory on the side that lacks it. */
+export function planDirectoryCreation({ plan }: Planner, node: PathNode): Presence {
+  const path = getNodePath(node);
+  plan.operations.push(
+    node.remote
+      ? { type: 'create_local_directory', path, remote: node.remote }
+      : { type: 'create_remote_directory', path, remoteName: getRemoteName(node) },
+  );
+  return ON_BOTH_SIDES;
+}
+
+/** An item that is created again on the drive gets its former name, without the local substitutes. */
+function getRemoteName({ name, row }: PathNode): string {
+  return row && toStorableName(row.remoteName) === name ? row.remoteName : name;
 }
 
 function describeTransfer(

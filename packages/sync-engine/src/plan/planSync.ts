@@ -4,7 +4,6 @@ import { visitEach, type Sliced } from '../scheduling/timeSlices';
 import { mergeTrees } from './mergeTrees';
 import {
   createNode,
-  getNodePath,
   getOtherSide,
   isSyncable,
   moveSubtree,
@@ -22,7 +21,12 @@ import {
   type Planner,
   type Presence,
 } from './planner';
-import { planCopyRename, planDeletion, planIndexUpdate } from './planOperations';
+import {
+  planCopyRename,
+  planDeletion,
+  planDirectoryCreation,
+  planIndexUpdate,
+} from './planOperations';
 import { planUnsyncable } from './planUnsyncable';
 import type { RenameCopyOperation, SyncPlan } from './syncPlan';
 
@@ -112,13 +116,7 @@ function planDirectory(planner: Planner, node: PathNode, contents: Presence): Pr
     return planRowDrop(planner, node);
   }
   if (!row || contents[missingSide]) {
-    const path = getNodePath(node);
-    planner.plan.operations.push(
-      remote
-        ? { type: 'create_local_directory', path, remote }
-        : { type: 'create_remote_directory', path },
-    );
-    return ON_BOTH_SIDES;
+    return planDirectoryCreation(planner, node);
   }
   if (isTwoWay(syncType) && !contents[getOtherSide(missingSide)]) {
     return planDeletion(planner, node);

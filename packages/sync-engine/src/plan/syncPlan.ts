@@ -26,6 +26,7 @@ export interface CreateLocalDirectoryOperation extends OperationBase {
 
 export interface CreateRemoteDirectoryOperation extends OperationBase {
   type: 'create_remote_directory';
+  remoteName: string;
 }
 
 /** Moves an item on `side` from `sourcePath` to `path`, where the other side already has it. */

@@ -14,6 +14,9 @@ import type { PreparedPlan } from './preparePlan';
 export async function discardResumeState(context: RunContext, plan: PreparedPlan): Promise<void> {
   const { intents } = context.state;
   const unusedIntents = new Map(intents.listIntents().map(({ path }) => [getPathKey(path), path]));
+  for (const { path } of plan.unreconciledIntents.keys()) {
+    unusedIntents.delete(getPathKey(path));
+  }
   if (unusedIntents.size === 0 && plan.temporaryPaths.length === 0) {
     return;
   }

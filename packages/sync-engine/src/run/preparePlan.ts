@@ -11,11 +11,12 @@ import { refreshRemoteTree } from '../scan/refreshRemoteTree';
 import { scanLocalTree } from '../scan/scanLocalTree';
 import { forEachInSlices, runInSlices } from '../scheduling/timeSlices';
 import type { ConflictAnswer } from '../syncEngine';
-import { reconcileIntents } from './reconcileIntents';
+import { reconcileIntents, type UnreconciledIntents } from './reconcileIntents';
 
 export interface PreparedPlan extends GuardedPlan {
   /** The partial downloads that the scan found. */
   temporaryPaths: string[];
+  unreconciledIntents: UnreconciledIntents;
   isLeavingOneWay: boolean;
 }
 
@@ -28,18 +29,17 @@ export async function preparePlan(
   await checkLocalRoot(context);
   const isLeavingOneWay = isTwoWay(pair.syncType) && (await context.oneWayFlag.isSet());
 
-  async function readRemoteSide(): Promise<DriveFile> {
+  async function readRemoteSide(): Promise<[DriveFile, UnreconciledIntents]> {
     await state.loadState();
     const root = await refreshRemoteTree(context, { forcesRelist: isLeavingOneWay });
-    await reconcileIntents(context);
-    return root;
+    return [root, await reconcileIntents(context)];
   }
 
   // A failure on one side stops the other, and both have ended before the state is closed.
   const sides = [scanLocalTree(context), readRemoteSide()] as const;
   await Promise.all(sides.map((side) => side.catch((error) => cancellation.stopRun(error))));
   cancellation.assertActive();
-  const [localTree, remoteRoot] = await Promise.all(sides);
+  const [localTree, [remoteRoot, unreconciledIntents]] = await Promise.all(sides);
 
   const conflictAnswers = new Map<string, ConflictAnswer>();
   await forEachInSlices(answers, (answer) => {
@@ -59,5 +59,6 @@ export async function preparePlan(
   await hashChangedFiles(context, input);
   const plan = await runInSlices(planSync(input));
   const guardedPlan = await runInSlices(applyDeletionGuard(plan, state.fileIndex.rows.values()));
-  return { ...guardedPlan, temporaryPaths: localTree.temporaryPaths, isLeavingOneWay };
+  const { temporaryPaths } = localTree;
+  return { ...guardedPlan, temporaryPaths, unreconciledIntents, isLeavingOneWay };
 }

@@ -1,24 +1,37 @@
-import type { DriveFile } from '@pairfold/domain';
+import type { DriveFile, FailureReason } from '@pairfold/domain';
 
 import { hasLocalType } from '../execute/preconditions';
 import type { RunContext } from '../runContext';
 import { forEachConcurrently } from '../scheduling/workerPool';
 import type { IndexRow } from '../state/fileIndex';
 import type { DownloadIntent, Intent, MoveIntent, UploadIntent } from '../state/intentJournal';
-import { ignoreFileSystemError } from '../syncErrors';
+import { getFailureReason, ignoreFileSystemError, isFatalError } from '../syncErrors';
 
 const CONCURRENCY = 16;
 
+/** The intents whose outcome could not be read. They stay open, and their paths count as failed. */
+export type UnreconciledIntents = ReadonlyMap<Intent, FailureReason>;
+
 /** Commits each open intent that took effect, so that our own write is never read as a change. */
-export async function reconcileIntents(context: RunContext): Promise<void> {
-  const { intents } = context.state;
-  await forEachConcurrently(intents.listIntents(), CONCURRENCY, async (intent) => {
-    const tookEffect = await commitIfEffective(context, intent);
-    // An unfinished create or upload keeps its ID and upload URI for the next attempt.
-    if (tookEffect || (intent.type !== 'upload' && intent.type !== 'create_directory')) {
-      await intents.closeIntent(intent.path);
-    }
-  });
+export async function reconcileIntents(context: RunContext): Promise<UnreconciledIntents> {
+  const unreconciledIntents = new Map<Intent, FailureReason>();
+  await forEachConcurrently(context.state.intents.listIntents(), CONCURRENCY, (intent) =>
+    reconcileIntent(context, intent).catch((error) => {
+      if (isFatalError(error)) {
+        throw error;
+      }
+      unreconciledIntents.set(intent, getFailureReason(error, intent.type === 'upload'));
+    }),
+  );
+  return unreconciledIntents;
+}
+
+async function reconcileIntent(context: RunContext, intent: Intent): Promise<void> {
+  const tookEffect = await commitIfEffective(context, intent);
+  // An unfinished create or upload keeps its ID and upload URI for the next attempt.
+  if (tookEffect || (intent.type !== 'upload' && intent.type !== 'create_directory')) {
+    await context.state.intents.closeIntent(intent.path);
+  }
 }
 
 async function commitIfEffective(context: RunContext, intent: Intent): Promise<boolean> {

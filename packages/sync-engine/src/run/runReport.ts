@@ -9,14 +9,14 @@ import type { ConflictAnswer } from '../syncEngine';
 export function* buildReport(
   plan: GuardedPlan,
   rows: Iterable<IndexRow>,
-  failures: UnsyncedItem[],
+  failures: Iterable<UnsyncedItem>,
 ): Sliced<PairReport> {
   const report: PairReport = {
     fileCount: 0,
     totalBytes: 0,
     conflicts: plan.conflicts,
     heldDeletions: [],
-    unsyncedItems: failures.concat(plan.unsyncedItems),
+    unsyncedItems: [...failures].concat(plan.unsyncedItems),
   };
   yield* visitEach(rows, ({ type, size, localModifiedAt }) => {
     if (type === 'file' && localModifiedAt !== null) {

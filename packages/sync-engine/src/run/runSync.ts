@@ -95,6 +95,9 @@ class SyncRunner {
   /** Resolves with the operations that have to be planned again. */
   private async runPlan(plan: PreparedPlan): Promise<Operation[]> {
     const { context, progress, recorder } = this;
+    for (const [intent, reason] of plan.unreconciledIntents) {
+      recorder.recordFailedPaths(intent, reason);
+    }
     await this.holdDeletions(plan);
     await context.state.store.flushJournal();
     if (plan.conflicts.length > 0) {
@@ -108,7 +111,7 @@ class SyncRunner {
       plan,
       recorder,
     );
-    if (plan.isLeavingOneWay && plan.isScanComplete) {
+    if (plan.isLeavingOneWay && plan.isScanComplete && plan.unreconciledIntents.size === 0) {
       await context.oneWayFlag.clearFlag();
     }
     return staleOperations;
@@ -130,7 +133,7 @@ class SyncRunner {
 
   private async publishReport(plan: PreparedPlan): Promise<PairReport> {
     const rows = this.context.state.fileIndex.rows.values();
-    const report = await runInSlices(buildReport(plan, rows, this.recorder.failures));
+    const report = await runInSlices(buildReport(plan, rows, this.recorder.failures.values()));
     // Every run derives the report again, so a failure to store it loses nothing.
     await this.stores.report.replaceReport(this.storedReport, report).then(() => {
       this.storedReport = report;

@@ -1,7 +1,7 @@
 import { isTwoWay } from '@pairfold/domain';
 
 import { mergeTrees, type SyncTrees } from '../plan/mergeTrees';
-import { walkSyncableNodes } from '../plan/pathNode';
+import { walkSyncableNodes, type PathNode } from '../plan/pathNode';
 import type { RunContext } from '../runContext';
 import { forEachInSlices, runInSlices, visitEach, type Sliced } from '../scheduling/timeSlices';
 import { forEachConcurrently } from '../scheduling/workerPool';
@@ -41,11 +41,17 @@ function isProvenUnchanged({ size, modifiedAt }: LocalItem, row: IndexRow): bool
 /** Leaves out the files that are uploaded whatever their MD5: those are hashed beside the upload. */
 function* selectFilesToHash(trees: SyncTrees, detectsMoves: boolean): Sliced<LocalItem[]> {
   const selectedFiles: LocalItem[] = [];
-  const newFiles: LocalItem[] = [];
+  const newFiles: { file: LocalItem; parent: PathNode | null }[] = [];
+  // Hashes decide the local names of duplicates, so any file beside them can gain a counterpart.
+  const parentsOfDuplicates = new Set<PathNode | null>();
   const vacatedSizes = new Set<number>();
   let isDirectoryVacated = false;
 
-  yield* visitEach(walkSyncableNodes(yield* mergeTrees(trees)), ({ local, remote, row }) => {
+  yield* visitEach(walkSyncableNodes(yield* mergeTrees(trees)), (node) => {
+    const { name, parent, local, remote, row } = node;
+    if (remote && remote.id !== row?.remoteFileId && remote.name !== name) {
+      parentsOfDuplicates.add(parent);
+    }
     if (row?.type === 'directory') {
       isDirectoryVacated ||= local?.type !== 'directory' || remote?.type !== 'directory';
     } else if (row && local?.type !== 'file') {
@@ -55,14 +61,15 @@ function* selectFilesToHash(trees: SyncTrees, detectsMoves: boolean): Sliced<Loc
       return;
     }
     if (!row && !remote) {
-      newFiles.push(local);
+      newFiles.push({ file: local, parent });
     } else if (row?.type !== 'file' || local.size === row.size || remote?.md5 !== row.md5) {
       selectedFiles.push(local);
     }
   });
 
-  yield* visitEach(detectsMoves ? newFiles : [], (file) => {
-    if (isDirectoryVacated || vacatedSizes.has(file.size)) {
+  yield* visitEach(newFiles, ({ file, parent }) => {
+    const isMoveCandidate = detectsMoves && (isDirectoryVacated || vacatedSizes.has(file.size));
+    if (isMoveCandidate || parentsOfDuplicates.has(parent)) {
       selectedFiles.push(file);
     }
   });

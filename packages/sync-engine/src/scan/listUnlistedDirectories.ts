@@ -5,6 +5,7 @@ import { forEachInSlices } from '../scheduling/timeSlices';
 import { forEachConcurrently } from '../scheduling/workerPool';
 import { ignoreNotFound } from '../syncErrors';
 import { checkRemoteRoot } from './checkRoots';
+import { verifyAbsentItem } from './verifyAbsentItem';
 
 const CONCURRENCY = 16;
 
@@ -44,7 +45,6 @@ async function confirmRemoval(context: RunContext, directoryId: string): Promise
   }
 }
 
-/** Listings lag, so a stored item that one omits is read by its ID, which does not lag. */
 async function verifyOmittedFiles(context: RunContext, listedIds: Set<string>): Promise<void> {
   const { remoteTree } = context.state;
   const isFullListing = listedIds.has(remoteTree.rootId);
@@ -61,7 +61,7 @@ async function verifyOmittedFiles(context: RunContext, listedIds: Set<string>): 
   });
 
   await forEachConcurrently(omittedIds, CONCURRENCY, async (id) => {
-    const file = await context.runRequest(({ signal }) => context.fetchRemoteFile(id, signal));
+    const file = await verifyAbsentItem(context, id);
     if (file?.type === 'directory') {
       remoteTree.markUnlisted(id);
     }

@@ -8,11 +8,14 @@ import {
 
 import type { RunContext } from '../runContext';
 import { forEachInSlices } from '../scheduling/timeSlices';
+import { forEachConcurrently } from '../scheduling/workerPool';
 import { MAX_ANCESTOR_COUNT, type RemoteTree } from '../state/remoteTree';
 import { ignoreNotFound } from '../syncErrors';
 import { checkRemoteRoot } from './checkRoots';
 import { listUnlistedDirectories } from './listUnlistedDirectories';
+import { verifyAbsentItem } from './verifyAbsentItem';
 
+const CONCURRENCY = 16;
 const RELIST_INTERVAL_MS = 7 * MS_PER_DAY;
 
 interface FeedUpdate extends DriveChangeList {
@@ -37,6 +40,7 @@ export async function refreshRemoteTree(
   }
 
   await applyChanges(remoteTree, changes);
+  await applyRemovals(context, changes);
   if (listedAt === null) {
     remoteTree.markUnlisted(root.id);
   }
@@ -78,9 +82,7 @@ async function applyChanges(remoteTree: RemoteTree, changes: DriveChange[]): Pro
 
   const parentsOfTrashedItems = new Set<string>();
   await forEachInSlices(changes, ({ fileId, file }) => {
-    if (!file) {
-      remoteTree.removeFile(fileId);
-    } else if (isRelevant(fileId)) {
+    if (file && isRelevant(fileId)) {
       if (file.trashed && file.parentId !== null && !remoteTree.files.has(fileId)) {
         parentsOfTrashedItems.add(file.parentId);
       }
@@ -93,6 +95,19 @@ async function applyChanges(remoteTree: RemoteTree, changes: DriveChange[]): Pro
   await forEachInSlices(parentsOfTrashedItems, (parentId) => {
     if (remoteTree.hasAncestor(parentId, (ancestorId) => parentIds.has(ancestorId))) {
       remoteTree.markUnlisted(parentId);
+    }
+  });
+}
+
+/** A removal entry also reports lost access, which can have returned since. */
+function applyRemovals(context: RunContext, changes: DriveChange[]): Promise<void> {
+  const { remoteTree } = context.state;
+  const removals = changes.filter(({ fileId, file }) => !file && remoteTree.files.has(fileId));
+  return forEachConcurrently(removals, CONCURRENCY, async ({ fileId }) => {
+    if (remoteTree.isInsideRoot(fileId)) {
+      await verifyAbsentItem(context, fileId);
+    } else {
+      remoteTree.removeFile(fileId);
     }
   });
 }

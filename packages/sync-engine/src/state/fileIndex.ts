@@ -47,9 +47,11 @@ export function createRow(path: string, remote: DriveFile, localTimes: LocalTime
   };
 }
 
-export function isValidRow({ path, type, remoteName, size }: IndexRow): boolean {
+export function isValidRow({ path, type, remoteName, size }: IndexRow, key: string): boolean {
   return (
     typeof path === 'string' &&
+    // The first comparison is several times cheaper, and holds for almost every path.
+    (key === path.toLowerCase() || key === getPathKey(path)) &&
     typeof remoteName === 'string' &&
     typeof size === 'number' &&
     (type === 'file' || type === 'directory')

@@ -16,6 +16,8 @@ export interface UploadIntent extends IntentBase {
   /** Null when the upload creates the file. */
   replacedMd5: string | null;
   uploadUri: string | null;
+  /** Where the local trash holds the replaced version, when the upload settles a conflict. */
+  replacedCopyPath?: string;
 }
 
 export interface DownloadIntent extends IntentBase {
@@ -48,7 +50,8 @@ export class IntentJournal {
   constructor(private readonly store: TableStore) {
     this.table = store.defineTable(
       'intents',
-      (intent) => typeof intent.path === 'string' && (!('row' in intent) || isValidRow(intent.row)),
+      (intent, key) =>
+        getPathKey(intent.path) === key && (!('row' in intent) || isValidRow(intent.row, key)),
     );
   }
 

@@ -6,6 +6,7 @@ import type { Table, TableStore } from './tableStore';
 export const MAX_ANCESTOR_COUNT = 2 * MAX_DIRECTORY_DEPTH;
 
 const FEED_KEY = 'position';
+const FILE_TYPES: DriveFile['type'][] = ['file', 'directory', 'document', 'shortcut'];
 
 export interface FeedPosition {
   cursor: string;
@@ -104,8 +105,13 @@ export class RemoteTree {
   }
 }
 
-function isValidFile({ id, name, version }: DriveFile): boolean {
-  return typeof id === 'string' && typeof name === 'string' && typeof version === 'number';
+function isValidFile({ id, type, name, version }: DriveFile, key: string): boolean {
+  return (
+    id === key &&
+    FILE_TYPES.includes(type) &&
+    typeof name === 'string' &&
+    typeof version === 'number'
+  );
 }
 
 /** An inherited `trashed` can change without a new version, so equal versions compare by value. */

@@ -28,7 +28,7 @@ export interface Table<Value> {
 
 interface TableContents {
   entries: Map<string, unknown>;
-  isValid(value: unknown): boolean;
+  isValid(value: unknown, key: string): boolean;
 }
 
 /** In-memory tables, persisted as a snapshot plus a journal of the changes since. */
@@ -52,7 +52,7 @@ export class TableStore {
   }
 
   /** Call before `openStore`. A stored value that fails `isValid` makes the store unreadable. */
-  defineTable<Value>(name: string, isValid: (value: Value) => boolean): Table<Value> {
+  defineTable<Value>(name: string, isValid: (value: Value, key: string) => boolean): Table<Value> {
     const entries = new Map<string, Value>();
     this.tables.set(name, { entries, isValid });
     return {
@@ -143,7 +143,7 @@ export class TableStore {
 
   private applyRecord([tableName, key, value]: TableRecord): void {
     const table = this.tables.get(tableName);
-    if (!table || (value !== null && !table.isValid(value))) {
+    if (!table || (value !== null && !table.isValid(value, key))) {
       throw new Error(`The record for key ${key} in table ${tableName} is invalid`);
     }
     if (value === null) {

@@ -35,12 +35,12 @@ export class TrashDirectory implements LocalTrash {
     private readonly directory: string,
   ) {}
 
-  /** Moves the file at `sourcePath` into a new entry, immediately after `checkSource` resolves. */
+  /** Moves `sourcePath` immediately after `checkSource` resolves. Resolves with its new path. */
   moveToTrash(
     sourcePath: string,
     details: TrashDetails,
     checkSource?: () => Promise<void>,
-  ): Promise<void> {
+  ): Promise<string> {
     return this.addEntry(details, async (contentPath) => {
       await checkSource?.();
       await this.fileSystem.movePath(sourcePath, contentPath);
@@ -48,8 +48,8 @@ export class TrashDirectory implements LocalTrash {
   }
 
   /** Adds a copy, and leaves the file at `details.originalPath`. */
-  copyToTrash(details: TrashDetails): Promise<void> {
-    return this.addEntry(details, async (contentPath) => {
+  async copyToTrash(details: TrashDetails): Promise<void> {
+    await this.addEntry(details, async (contentPath) => {
       const partialPath = joinPath(getParentPath(contentPath), PARTIAL_COPY_NAME);
       await this.fileSystem.copyFile(details.originalPath, partialPath);
       await this.fileSystem.movePath(partialPath, contentPath);
@@ -96,7 +96,7 @@ export class TrashDirectory implements LocalTrash {
   private async addEntry(
     details: TrashDetails,
     storeContent: (contentPath: string) => Promise<void>,
-  ): Promise<void> {
+  ): Promise<string> {
     const id = `${Date.now()}-${Math.random().toString(36).slice(2)}`;
     const contentPath = this.getContentPath({ id, ...details });
     try {
@@ -104,6 +104,7 @@ export class TrashDirectory implements LocalTrash {
       await this.fileSystem.appendText(joinPath(this.directory, '.nomedia'), '');
       await this.fileSystem.writeText(this.getMetadataPath(id), serializeVersioned(details));
       await storeContent(contentPath);
+      return contentPath;
     } catch (error) {
       if (!(await this.fileSystem.getStat(contentPath))) {
         await this.deleteEntries([id]).catch(ignoreFileSystemError);

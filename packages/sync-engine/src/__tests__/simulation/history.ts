@@ -59,6 +59,7 @@ const step = withWeights(
     }),
   ],
   [1, createStep('changeSyncType', { phone, syncType })],
+  [1, createStep('corruptIndex', { phone })],
   [2, createStep('feed', { action: fc.constantFrom('pause', 'release', 'resume', 'invalidate') })],
 );
 

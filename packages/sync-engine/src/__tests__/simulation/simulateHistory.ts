@@ -114,6 +114,8 @@ class Simulation {
       await this.runAndCheckConvergence(phone, step);
     } else if (step.type === 'changeSyncType') {
       phone.pair.syncType = step.syncType;
+    } else if (step.type === 'corruptIndex') {
+      phone.fileSystem.files.writeFile(`${STATE_DIRECTORY}/index/manifest.json`, '');
     } else if (step.type === 'feed') {
       this.controlFeed(step.action);
     } else {
