@@ -2,9 +2,15 @@ import { getParentPath } from '@pairfold/domain';
 
 import { toStorableName } from './localName';
 
+/** Most names are like this, and are already storable and in NFC. */
+const PLAIN_NAME_PATTERN = /^\w[\w .()-]*$/;
+
 /** Names with equal keys denote the same item, on either side. */
 export function getNameKey(name: string): string {
-  return toStorableName(name).normalize('NFC').toLowerCase();
+  const normalizedName = PLAIN_NAME_PATTERN.test(name)
+    ? name
+    : toStorableName(name).normalize('NFC');
+  return normalizedName.toLowerCase();
 }
 
 export function getPathKey(relativePath: string): string {

@@ -12,7 +12,7 @@ import type { ExclusionTest } from '../names/exclusions';
 import { toStorableName } from '../names/localName';
 import type { LocalItem } from '../scan/localTree';
 import { visitEach, type Sliced } from '../scheduling/timeSlices';
-import type { FileIndex } from '../state/fileIndex';
+import type { FileIndex, IndexRow } from '../state/fileIndex';
 import type { RemoteTree } from '../state/remoteTree';
 import { assignLocalNames } from './assignLocalNames';
 import { createNode, getNodePath, getOrCreateChild, type PathNode } from './pathNode';
@@ -22,9 +22,11 @@ export interface SyncTrees {
   localItems: ReadonlyMap<string, LocalItem>;
   remoteRoot: DriveFile;
   remoteTree: Pick<RemoteTree, 'files' | 'isInsideRoot'>;
-  fileIndex: Pick<FileIndex, 'rows' | 'getRowByFileId'>;
+  fileIndex: Pick<FileIndex, 'getRowByFileId'> & { rows: Iterable<[string, IndexRow]> };
   isExcluded: ExclusionTest;
   excludedRemoteIds: ReadonlySet<string>;
+  /** Unchanged items that the trees leave out. They count towards the item limit. */
+  omittedItemCount: number;
 }
 
 /** Matches the two sides and the FileIndex by path, and returns the root of the merged tree. */
@@ -61,7 +63,7 @@ function* attachRemoteTree(root: PathNode, trees: SyncTrees): Sliced {
     }
   });
 
-  let itemCount = 0;
+  let itemCount = trees.omittedItemCount;
   const queue = [{ node: root, id: trees.remoteRoot.id, depth: 0 }];
   for (const { node, id, depth } of queue) {
     const files = filesByParentId.get(id) ?? [];

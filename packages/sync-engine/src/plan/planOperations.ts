@@ -2,7 +2,7 @@ import { getBaseName, type SyncSide } from '@pairfold/domain';
 
 import { findFreeName, formatCopyLabel, toStorableName } from '../names/localName';
 import { getNameKey } from '../names/pathKey';
-import { createRow, DIRECTORY_TIMES } from '../state/fileIndex';
+import { createRow, DIRECTORY_TIMES, isRowCurrent } from '../state/fileIndex';
 import { createNode, getNodePath, type PathNode } from './pathNode';
 import { ON_BOTH_SIDES, ON_NEITHER_SIDE, type Planner, type Presence } from './planner';
 import type { Operation, RenameCopyOperation } from './syncPlan';
@@ -78,7 +78,8 @@ export function planDeletion({ plan }: Planner, node: PathNode, resolution?: Res
 /** Records that both sides agree, unless the row already says so. */
 export function planIndexUpdate({ plan }: Planner, node: PathNode): Presence {
   const { local, remote, row } = node;
-  if (local && remote && !isRowCurrent(node, { local, remote })) {
+  const isNameIndexed = row !== null && getBaseName(row.path) === node.name;
+  if (local && remote && !(isNameIndexed && isRowCurrent(row, local, remote))) {
     const path = getNodePath(node);
     const times =
       local.type === 'directory'
@@ -87,20 +88,6 @@ export function planIndexUpdate({ plan }: Planner, node: PathNode): Presence {
     plan.operations.push({ type: 'put_row', path, row: createRow(path, remote, times) });
   }
   return ON_BOTH_SIDES;
-}
-
-function isRowCurrent({ name, row }: PathNode, { local, remote }: BothVersions): boolean {
-  return (
-    row?.remoteFileId === remote.id &&
-    row.remoteParentId === remote.parentId &&
-    row.remoteName === remote.name &&
-    row.md5 === remote.md5 &&
-    getBaseName(row.path) === name &&
-    !row.isAssumed &&
-    !row.deletion &&
-    (row.type === 'directory' ||
-      (row.localModifiedAt === local.modifiedAt && row.remoteModifiedAt === remote.modifiedTime))
-  );
 }
 
 /** The name under which the version on `side` is kept beside the other. Free on both sides. */

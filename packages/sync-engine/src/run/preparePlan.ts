@@ -2,7 +2,7 @@ import { isTwoWay, type DriveFile } from '@pairfold/domain';
 
 import { getPathKey } from '../names/pathKey';
 import { applyDeletionGuard, type GuardedPlan } from '../plan/applyDeletionGuard';
-import type { PlanInput } from '../plan/planner';
+import { omitUnchangedDirectories } from '../plan/omitUnchangedDirectories';
 import { planSync } from '../plan/planSync';
 import type { RunContext } from '../runContext';
 import { checkLocalRoot } from '../scan/checkRoots';
@@ -45,19 +45,20 @@ export async function preparePlan(
   await forEachInSlices(answers, (answer) => {
     conflictAnswers.set(getPathKey(answer.conflict.relativePath), answer);
   });
-  const input: PlanInput = {
-    localItems: localTree.items,
-    remoteRoot,
-    remoteTree: state.remoteTree,
-    fileIndex: state.fileIndex,
-    isExcluded: context.isExcluded,
-    excludedRemoteIds: context.excludedRemoteIds,
-    syncType: pair.syncType,
-    conflictAnswers,
-    isLeavingOneWay,
-  };
-  await hashChangedFiles(context, input);
-  const plan = await runInSlices(planSync(input));
+  const trees = await runInSlices(
+    omitUnchangedDirectories({
+      localItems: localTree.items,
+      remoteRoot,
+      remoteTree: state.remoteTree,
+      fileIndex: state.fileIndex,
+      isExcluded: context.isExcluded,
+      excludedRemoteIds: context.excludedRemoteIds,
+    }),
+  );
+  await hashChangedFiles(context, trees);
+  const plan = await runInSlices(
+    planSync({ ...trees, syncType: pair.syncType, conflictAnswers, isLeavingOneWay }),
+  );
   const guardedPlan = await runInSlices(applyDeletionGuard(plan, state.fileIndex.rows.values()));
   const { temporaryPaths } = localTree;
   return { ...guardedPlan, temporaryPaths, unreconciledIntents, isLeavingOneWay };

@@ -5,20 +5,17 @@ import { walkSyncableNodes, type PathNode } from '../plan/pathNode';
 import type { RunContext } from '../runContext';
 import { forEachInSlices, runInSlices, visitEach, type Sliced } from '../scheduling/timeSlices';
 import { forEachConcurrently } from '../scheduling/workerPool';
-import type { IndexRow } from '../state/fileIndex';
 import { ignoreFileSystemError } from '../syncErrors';
-import type { LocalItem } from './localTree';
+import { isProvenUnchanged, type LocalItem } from './localTree';
 
 const CONCURRENCY = 4;
-/** The coarsest mtime resolution, that of FAT. */
-const MTIME_RESOLUTION_MS = 2000;
 
 /** Sets `md5` on every local file whose plan depends on it, from its row where that is safe. */
 export async function hashChangedFiles(context: RunContext, trees: SyncTrees): Promise<void> {
   let unknownCount = 0;
   await forEachInSlices(trees.localItems, ([key, item]) => {
     if (item.type === 'file' && item.status === 'syncable') {
-      const row = trees.fileIndex.rows.get(key);
+      const row = context.state.fileIndex.rows.get(key);
       item.md5 = row && isProvenUnchanged(item, row) ? row.md5 : null;
       unknownCount += item.md5 === null ? 1 : 0;
     }
@@ -27,15 +24,6 @@ export async function hashChangedFiles(context: RunContext, trees: SyncTrees): P
     const files = await runInSlices(selectFilesToHash(trees, isTwoWay(context.pair.syncType)));
     await forEachConcurrently(files, CONCURRENCY, (item) => hashFile(context, item));
   }
-}
-
-/** A file that was indexed right after a write can have been written again with the same mtime. */
-function isProvenUnchanged({ size, modifiedAt }: LocalItem, row: IndexRow): boolean {
-  return (
-    size === row.size &&
-    modifiedAt === row.localModifiedAt &&
-    Math.abs(row.syncedAt - modifiedAt) > MTIME_RESOLUTION_MS
-  );
 }
 
 /** Leaves out the files that are uploaded whatever their MD5: those are hashed beside the upload. */

@@ -1,5 +1,10 @@
 import type { DirectoryEntry, EpochMs } from '@pairfold/domain';
 
+import type { IndexRow } from '../state/fileIndex';
+
+/** The coarsest mtime resolution, that of FAT. */
+const MTIME_RESOLUTION_MS = 2000;
+
 export interface LocalItem extends DirectoryEntry {
   /** Relative to the local root. */
   path: string;
@@ -18,4 +23,13 @@ export interface LocalTree {
   items: Map<string, LocalItem>;
   /** Relative paths of the partial downloads that this pair may resume or delete. */
   temporaryPaths: string[];
+}
+
+/** A file that was indexed right after a write can have been written again with the same mtime. */
+export function isProvenUnchanged({ size, modifiedAt }: LocalItem, row: IndexRow): boolean {
+  return (
+    size === row.size &&
+    modifiedAt === row.localModifiedAt &&
+    Math.abs(row.syncedAt - modifiedAt) > MTIME_RESOLUTION_MS
+  );
 }

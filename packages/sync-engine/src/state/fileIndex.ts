@@ -1,4 +1,10 @@
-import { joinPath, type DriveFile, type EpochMs, type SyncSide } from '@pairfold/domain';
+import {
+  joinPath,
+  type DriveFile,
+  type EpochMs,
+  type FileStat,
+  type SyncSide,
+} from '@pairfold/domain';
 
 import { getPathKey } from '../names/pathKey';
 import { forEachInSlices } from '../scheduling/timeSlices';
@@ -45,6 +51,20 @@ export function createRow(path: string, remote: DriveFile, localTimes: LocalTime
     remoteModifiedAt: remote.modifiedTime,
     syncedAt: localTimes.syncedAt,
   };
+}
+
+/** True when `row` already records the state of both sides, and carries no mark. */
+export function isRowCurrent(row: IndexRow, local: FileStat, remote: DriveFile): boolean {
+  return (
+    row.remoteFileId === remote.id &&
+    row.remoteParentId === remote.parentId &&
+    row.remoteName === remote.name &&
+    row.md5 === remote.md5 &&
+    !row.isAssumed &&
+    !row.deletion &&
+    (row.type === 'directory' ||
+      (row.localModifiedAt === local.modifiedAt && row.remoteModifiedAt === remote.modifiedTime))
+  );
 }
 
 export function isValidRow({ path, type, remoteName, size }: IndexRow, key: string): boolean {
