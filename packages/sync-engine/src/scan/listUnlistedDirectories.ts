@@ -5,7 +5,7 @@ import { forEachInSlices } from '../scheduling/timeSlices';
 import { forEachConcurrently } from '../scheduling/workerPool';
 import { ignoreNotFound } from '../syncErrors';
 import { checkRemoteRoot } from './checkRoots';
-import { verifyAbsentItem } from './verifyAbsentItem';
+import { storeReportedFiles, verifyRemoteItem } from './remoteVerification';
 
 const CONCURRENCY = 16;
 
@@ -23,12 +23,10 @@ export async function listUnlistedDirectories(context: RunContext): Promise<void
       .runListing((options) => context.driveStore.listTree(directoryId, options))
       .catch(ignoreNotFound);
     if (!files) {
-      await confirmRemoval(context, directoryId);
+      return confirmRemoval(context, directoryId);
     }
-    await forEachInSlices(files ?? [], (file) => {
-      listedIds.add(file.id);
-      remoteTree.putFile(file, { isListed: true });
-    });
+    await forEachInSlices(files, ({ id }) => listedIds.add(id));
+    await storeReportedFiles(context, files, { isListed: true });
   });
   await verifyOmittedFiles(context, listedIds);
   await forEachInSlices(listedIds, (id) => remoteTree.markListed(id));
@@ -61,7 +59,7 @@ async function verifyOmittedFiles(context: RunContext, listedIds: Set<string>): 
   });
 
   await forEachConcurrently(omittedIds, CONCURRENCY, async (id) => {
-    const file = await verifyAbsentItem(context, id);
+    const file = await verifyRemoteItem(context, id);
     if (file?.type === 'directory') {
       remoteTree.markUnlisted(id);
     }

@@ -9,11 +9,11 @@ import {
 import type { RunContext } from '../runContext';
 import { forEachInSlices } from '../scheduling/timeSlices';
 import { forEachConcurrently } from '../scheduling/workerPool';
-import { MAX_ANCESTOR_COUNT, type RemoteTree } from '../state/remoteTree';
+import { MAX_ANCESTOR_COUNT } from '../state/remoteTree';
 import { ignoreNotFound } from '../syncErrors';
 import { checkRemoteRoot } from './checkRoots';
 import { listUnlistedDirectories } from './listUnlistedDirectories';
-import { verifyAbsentItem } from './verifyAbsentItem';
+import { storeReportedFiles, verifyRemoteItem } from './remoteVerification';
 
 const CONCURRENCY = 16;
 const RELIST_INTERVAL_MS = 7 * MS_PER_DAY;
@@ -39,7 +39,7 @@ export async function refreshRemoteTree(
     await checkRemoteRoot(context);
   }
 
-  await applyChanges(remoteTree, changes);
+  await applyChanges(context, changes);
   await applyRemovals(context, changes);
   if (listedAt === null) {
     remoteTree.markUnlisted(root.id);
@@ -65,7 +65,8 @@ async function readFeed(context: RunContext, forcesRelist: boolean): Promise<Fee
 }
 
 /** The feed covers the whole drive. Only known items, and items below known ones, are stored. */
-async function applyChanges(remoteTree: RemoteTree, changes: DriveChange[]): Promise<void> {
+async function applyChanges(context: RunContext, changes: DriveChange[]): Promise<void> {
+  const { remoteTree } = context.state;
   const parentIds = new Map<string, string | null | undefined>();
   await forEachInSlices(changes, ({ fileId, file }) => parentIds.set(fileId, file?.parentId));
 
@@ -80,15 +81,17 @@ async function applyChanges(remoteTree: RemoteTree, changes: DriveChange[]): Pro
     return false;
   }
 
+  const relevantFiles: DriveFile[] = [];
   const parentsOfTrashedItems = new Set<string>();
   await forEachInSlices(changes, ({ fileId, file }) => {
     if (file && isRelevant(fileId)) {
       if (file.trashed && file.parentId !== null && !remoteTree.files.has(fileId)) {
         parentsOfTrashedItems.add(file.parentId);
       }
-      remoteTree.putFile(file);
+      relevantFiles.push(file);
     }
   });
+  await storeReportedFiles(context, relevantFiles);
 
   // An item that first appears as trashed may have inherited that from a directory which has been
   // restored since, and the feed may report only that directory.
@@ -105,7 +108,7 @@ function applyRemovals(context: RunContext, changes: DriveChange[]): Promise<voi
   const removals = changes.filter(({ fileId, file }) => !file && remoteTree.files.has(fileId));
   return forEachConcurrently(removals, CONCURRENCY, async ({ fileId }) => {
     if (remoteTree.isInsideRoot(fileId)) {
-      await verifyAbsentItem(context, fileId);
+      await verifyRemoteItem(context, fileId);
     } else {
       remoteTree.removeFile(fileId);
     }
