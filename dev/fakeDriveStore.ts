@@ -24,7 +24,7 @@ import type { MemoryFileSystem } from './fakes/memoryFileSystem';
 
 export interface FakeDriveStoreOptions extends FakeConnectionOptions {
   fileSystem: MemoryFileSystem;
-  /** Pass one model to several stores to simulate several phones on one drive. */
+  /** Pass one model to several stores to simulate several devices on one drive. */
   model?: DriveModel;
   /** Of uploads and downloads, in bytes. Any positive integer. */
   chunkSize?: number;

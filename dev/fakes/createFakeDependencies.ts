@@ -46,7 +46,7 @@ export interface FakeDependencies extends AppDependencies {
   shareSheet: FakeShareSheet;
 }
 
-/** A signed-out phone on Wi-Fi, in the foreground, with every permission and empty storage. */
+/** A signed-out device on Wi-Fi, in the foreground, with every permission and empty storage. */
 export function createFakeDependencies(
   driveOptions: Pick<FakeDriveStoreOptions, 'model' | 'chunkSize'> = {},
 ): FakeDependencies {

@@ -25,7 +25,7 @@ export async function startPreviewServer(
         cors: false,
         forwardConsole: false,
         fs: { allow: SOURCE_DIRECTORIES.map((path) => join(import.meta.dirname, '../..', path)) },
-        warmup: { clientFiles: ['phone/main.tsx'] },
+        warmup: { clientFiles: ['device/main.tsx'] },
       },
     } satisfies InlineConfig),
   );

@@ -17,7 +17,7 @@ if (process.env.TEST_WORKER_INDEX === undefined) {
 
 export default defineConfig({
   outputDir: '../test-results',
-  // The stack has fixed ports and one simulated phone.
+  // The stack has fixed ports and one simulated device.
   workers: 1,
   reporter: 'list',
   timeout: 300_000,

@@ -14,7 +14,7 @@ const FORMATS = {
 
 export type FormatName = keyof typeof FORMATS;
 
-export async function emulatePhoneScreen(page: Page): Promise<void> {
+export async function emulateDeviceScreen(page: Page): Promise<void> {
   await page.setViewportSize(DEFAULT_VIEWPORT);
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });

@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { createAppDriver, type AppDriver } from '../browser/appDriver';
-import { captureFormat, emulatePhoneScreen, type FormatName } from './captureFormat';
+import { captureFormat, emulateDeviceScreen, type FormatName } from './captureFormat';
 import type { SceneContext } from './page/sceneContext';
 
 const SCENE_TIME = Date.parse('2027-01-10T14:32:00Z');
@@ -30,7 +30,7 @@ async function openGalleryPage(page: Page, isSignedIn: boolean): Promise<SceneDr
   await page.exposeFunction('setMinutesAgo', (minutes: number) =>
     page.clock.setSystemTime(SCENE_TIME - minutes * 60_000),
   );
-  await emulatePhoneScreen(page);
+  await emulateDeviceScreen(page);
   await page.goto(String(process.env.GALLERY_URL));
   expect(await page.pageErrors()).toEqual([]);
   const context = await page.evaluateHandle(

@@ -27,7 +27,7 @@ export interface HttpFunctions {
 }
 
 export interface FileLocation {
-  /** The owner of the drive that holds `path`, or null for a path on the phone. */
+  /** The owner of the drive that holds `path`, or null for a path on the device. */
   accountId: string | null;
   path: string;
 }

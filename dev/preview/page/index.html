@@ -8,8 +8,8 @@
     <link rel="stylesheet" href="./preview.css" />
   </head>
   <body>
-    <!-- In a frame, the app's window size and its modals end at the phone's edges. -->
-    <iframe title="Phone" src="./phone/index.html"></iframe>
+    <!-- In a frame, the app's window size and its modals end at the device's edges. -->
+    <iframe title="Phone" src="./device/index.html"></iframe>
     <aside id="panel" aria-label="Development panel"></aside>
   </body>
 </html>

@@ -1,7 +1,7 @@
 import { TEST_ACCOUNT } from '@pairfold/dev/testAccounts';
 import { expect, type Locator, type Page } from '@playwright/test';
 
-/** Operates the panel beside the phone. Drive paths have no leading slash. */
+/** Operates the panel beside the device. Drive paths have no leading slash. */
 export interface PanelDriver {
   root: Locator;
   fileContent: Locator;

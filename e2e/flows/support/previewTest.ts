@@ -11,7 +11,7 @@ import { createPanelDriver, type PanelDriver } from './panelDriver';
 
 const dataDirectory = String(process.env.PAIRFOLD_DATA_DIRECTORY);
 
-/** The path on this computer's disk of `relativePath` in the phone's primary storage. */
+/** The path on this computer's disk of `relativePath` in the device's primary storage. */
 export function getHostPath(relativePath: string): string {
   return resolveDevicePath(dataDirectory, `${PRIMARY_STORAGE_PATH}/${relativePath}`);
 }

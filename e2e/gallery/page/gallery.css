@@ -1,4 +1,4 @@
-@import '../../../dev/preview/page/phone/phone.css';
+@import '../../../dev/preview/page/device/device.css';
 
 /* Touch input shows no focus ring. */
 :focus {

@@ -15,7 +15,7 @@ export interface ExchangeDriveCodeRequest {
 
 export interface DriveAccessToken {
   accessToken: string;
-  /** A duration, because the phone's clock can differ from the server's. */
+  /** A duration, because the device's clock can differ from the server's. */
   expiresInSeconds: number;
 }
 

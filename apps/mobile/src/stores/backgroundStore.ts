@@ -21,7 +21,7 @@ export interface BackgroundState {
   unfinishedCycle: AutoSyncCycle | null;
   notifiedProblemsByPairId: Record<string, NotifiedProblems>;
   hasRequestedNotifications: boolean;
-  /** Restored pairs whose local root the next run creates, if this phone lacks it. */
+  /** Restored pairs whose local root the next run creates, if this device lacks it. */
   restoredRootPairIds: string[];
   lastPrunedAt: IsoDateTime | null;
 }

@@ -2,7 +2,7 @@ import type { AppStores } from '@pairfold/mobile/src/stores/appStores';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import type { SimulatedDevice } from '../phone/simulatedDevice';
+import type { SimulatedDevice } from '../device/simulatedDevice';
 
 interface BackgroundSectionProps {
   device: SimulatedDevice;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { conditionsStore } from '../phone/deviceConditions';
+import { conditionsStore } from '../device/deviceConditions';
 import { SelectRow } from './SelectRow';
 
 export function ConditionsSection(): ReactElement {

@@ -9,9 +9,9 @@ import { DirectoryView } from './DirectoryView';
 import { FileView } from './FileView';
 import { SelectRow } from './SelectRow';
 
-const PHONE_ROOT: FileLocation = { accountId: null, path: PRIMARY_STORAGE_PATH };
+const DEVICE_ROOT: FileLocation = { accountId: null, path: PRIMARY_STORAGE_PATH };
 const ROOTS_BY_LABEL: Record<string, FileLocation> = {
-  Phone: PHONE_ROOT,
+  Phone: DEVICE_ROOT,
   'SD card': { accountId: null, path: SD_CARD_PATH },
   ...Object.fromEntries(
     TEST_ACCOUNTS.map(({ id, email }) => [`Drive of ${email}`, { accountId: id, path: '/' }]),
@@ -26,8 +26,8 @@ interface Selection {
 
 export function FilesSection({ server }: { server: BridgeServer }): ReactElement {
   const [{ root, path, isFile }, setSelection] = useState<Selection>({
-    root: PHONE_ROOT,
-    path: PHONE_ROOT.path,
+    root: DEVICE_ROOT,
+    path: DEVICE_ROOT.path,
   });
   const location = { ...root, path };
   const openParent = (): void => setSelection({ root, path: getParentPath(path) });

@@ -3,7 +3,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import type { BridgeServer } from '../../bridge/bridgeClient';
-import type { SimulatedDevice } from '../phone/simulatedDevice';
+import type { SimulatedDevice } from '../device/simulatedDevice';
 import { BackgroundSection } from './BackgroundSection';
 import { ConditionsSection } from './ConditionsSection';
 import { FilesSection } from './FilesSection';

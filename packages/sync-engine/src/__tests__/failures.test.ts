@@ -186,7 +186,7 @@ test('a full drive stops uploads without backoff, and downloads continue', async
   await fixture.expectIdleRun();
 });
 
-test('a full phone stops downloads before they start, and uploads continue', async () => {
+test('a full device stops downloads before they start, and uploads continue', async () => {
   const fixture = createPair();
   fixture.remote.writeFile('down.bin', generateContent(2 * CHUNK_BYTES, 1));
   fixture.local.writeFile('up.bin', generateContent(8 * CHUNK_BYTES, 2));

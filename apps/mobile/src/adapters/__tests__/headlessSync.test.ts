@@ -96,7 +96,7 @@ test('files above the resumable threshold arrive intact in both directions', asy
   expect(fs.readdirSync(cacheDirectory)).toEqual([]);
 });
 
-test('a case-only rename on the drive reaches the phone and is not reverted', async () => {
+test('a case-only rename on the drive reaches the device and is not reverted', async () => {
   driveFiles.writeFile('Notes/note.md', 'content');
   await runHeadlessJob();
   driveFiles.movePath('Notes/note.md', 'Notes/Note.md');

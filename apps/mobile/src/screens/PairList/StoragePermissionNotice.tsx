@@ -7,7 +7,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { useStoragePermission } from '../../hooks/useStoragePermission';
 
-/** Pairs restored onto a new phone never passed through the picker, which asks for access. */
+/** Pairs restored onto a new device never passed through the picker, which asks for access. */
 export function StoragePermissionNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { sync } = useServices();

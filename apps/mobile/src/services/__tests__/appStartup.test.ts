@@ -102,7 +102,7 @@ describe('the installation ID', () => {
     expect(listRuns(app)[0]).toMatchObject({ deleted: 1, downloaded: 0 });
   });
 
-  test('is new on a phone that received only the files, which discards the FileIndex', async () => {
+  test('is new on a device that received only the files, which discards the FileIndex', async () => {
     const app = await createPendingDeletion();
     app.secureStore.items.delete('installationId');
     await restartApp(app);

@@ -56,6 +56,6 @@ export function getSignInNotice(error: unknown, networkStatus: NetworkStatus): S
   if (error instanceof DriveScopeMissingError) {
     return 'drive_scope_missing';
   }
-  // An unreachable backend also raises OfflineError, so only the phone's own status is reliable.
+  // An unreachable backend also raises OfflineError, so only the device's own status is reliable.
   return networkStatus === 'offline' ? 'offline' : 'service_error';
 }

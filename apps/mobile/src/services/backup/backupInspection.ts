@@ -5,7 +5,7 @@ import type { BackupInspection } from '../appServices';
 import { resolveLocalSelection } from '../directories/localSelection';
 import { getLocationKey } from '../pairs/pairOverlap';
 
-/** Validates `text`, and derives each pair's storage from its path on this phone. */
+/** Validates `text`, and derives each pair's storage from its path on this device. */
 export async function inspectBackupText(
   storageAccess: StorageAccess,
   text: string,

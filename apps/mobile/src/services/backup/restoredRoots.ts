@@ -3,7 +3,7 @@ import { isTwoWay, type BackupPair } from '@pairfold/domain';
 import type { ServiceContext } from '../serviceContext';
 
 /**
- * A new phone lacks the local roots into which restored pairs download. `unindexedPairs` must have
+ * A new device lacks the local roots into which restored pairs download. `unindexedPairs` must have
  * no FileIndex, because an empty root would otherwise read as the deletion of every file.
  */
 export function recordRestoredRoots(

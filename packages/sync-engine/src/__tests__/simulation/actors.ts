@@ -2,7 +2,7 @@ import { getParentPath } from '@pairfold/domain';
 
 export const TEMPORARY_FILE_PATTERN = /\.pairfold-.*\.tmp$/;
 
-/** The people who edit files, on a phone or on the drive. Paths are relative to the pair's root. */
+/** The people who edit files, on a device or on the drive. Paths are relative to the pair's root. */
 function createActor(files, root, { getType, deletePath }) {
   const resolvePath = (path) => `${root}/${path}`;
   const outsidePaths = [];
@@ -67,7 +67,7 @@ function createActor(files, root, { getType, deletePath }) {
   };
 }
 
-export function createPhoneActor(files, root) {
+export function createDeviceActor(files, root) {
   return createActor(files, root, {
     getType: (path) => files.getStat(path)?.type,
     deletePath: (path) => files.removePath(path),

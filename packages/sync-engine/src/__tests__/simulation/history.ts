@@ -7,7 +7,7 @@ const PATHS = ['a', 'b', 'd', 'd/a', 'd/b', 'e', 'e/a', 'd/s', 'd/s/a', 'e/s', '
 
 export const INITIAL_PATHS = ['a', 'b', 'd/a', 'd/b', 'd/s/a'];
 
-const phone = fc.constantFrom(0, 1);
+const device = fc.constantFrom(0, 1);
 const actor = fc.constantFrom(0, 1, 'drive');
 const withWeights = (...entries) =>
   fc.oneof(...entries.map(([weight, arbitrary]) => ({ weight, arbitrary })));
@@ -49,17 +49,17 @@ const runEvent = withWeights(
 
 const step = withWeights(
   [20, edit],
-  [1, createStep('writeSameStat', { actor: phone, path })],
+  [1, createStep('writeSameStat', { actor: device, path })],
   [
     12,
     createStep('run', {
-      phone,
+      device,
       choice: fc.constantFrom(...CONFLICT_CHOICES),
       events: fc.array(runEvent, { maxLength: 3 }),
     }),
   ],
-  [1, createStep('changeSyncType', { phone, syncType })],
-  [1, createStep('corruptIndex', { phone })],
+  [1, createStep('changeSyncType', { device, syncType })],
+  [1, createStep('corruptIndex', { device })],
   [2, createStep('feed', { action: fc.constantFrom('pause', 'release', 'resume', 'invalidate') })],
 );
 

@@ -38,7 +38,7 @@ export function assertVersionsComplete(md5s, completeMd5s) {
   );
 }
 
-/** Crash safety: among the drive items that a phone created and nobody changed, no two are equal. */
+/** Crash safety: among the drive items that a device created and nobody changed, no two are equal. */
 export function assertNoDuplicate(driveFiles, createdIds) {
   const keys = driveFiles
     .filter(({ id, version }) => createdIds.has(id) && version === 1)

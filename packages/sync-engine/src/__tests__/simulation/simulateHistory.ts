@@ -15,7 +15,7 @@ import {
   STATE_DIRECTORY,
   TRASH_DIRECTORY,
 } from '../pairFixture';
-import { createDriveActor, createPhoneActor } from './actors';
+import { createDriveActor, createDeviceActor } from './actors';
 import { INITIAL_PATHS } from './history';
 import * as invariants from './invariants';
 import { runWithEvents } from './runWithEvents';
@@ -26,20 +26,20 @@ const MAX_FINAL_RUNS = 16;
 /** Every history starts from the same synced state, so one run produces it for all of them. */
 let initialStateFiles;
 
-/** Replays `history` on two phones and one drive, and throws at the first violated invariant. */
+/** Replays `history` on two devices and one drive, and throws at the first violated invariant. */
 export async function simulateHistory(history) {
   const { syncTypes, reportsDescendantChanges, initialFeedAction, steps } = history;
   vi.setSystemTime(START_TIME);
   const simulation = new Simulation(syncTypes, reportsDescendantChanges);
-  for (const phone of simulation.phones) {
+  for (const device of simulation.devices) {
     if (initialStateFiles) {
-      phone.fileSystem.files.writeFiles(STATE_DIRECTORY, initialStateFiles);
+      device.fileSystem.files.writeFiles(STATE_DIRECTORY, initialStateFiles);
     } else {
-      const pair = { ...phone.pair, syncType: 'two_way_confirm' };
-      await phone.createEngine().runSync({ pair, runId: 'initial', trigger: 'auto' });
-      initialStateFiles = phone.fileSystem.files.readTexts(STATE_DIRECTORY);
+      const pair = { ...device.pair, syncType: 'two_way_confirm' };
+      await device.createEngine().runSync({ pair, runId: 'initial', trigger: 'auto' });
+      initialStateFiles = device.fileSystem.files.readTexts(STATE_DIRECTORY);
     }
-    simulation.markSyncedVersions(phone);
+    simulation.markSyncedVersions(device);
   }
   simulation.controlFeed(initialFeedAction);
   for (const step of steps) {
@@ -58,7 +58,7 @@ function subtractMultiset(values, otherValues) {
 class Simulation {
   model = new DriveModel();
   driveActor = createDriveActor(new DriveFiles(this.model), this.model, REMOTE_ROOT);
-  phones;
+  devices;
   /** A description of each version that a person wrote, by MD5. Every version is unique. */
   versions = new Map();
   /** The versions, and the shorter ones that the drive acknowledges under `truncateTransfers`. */
@@ -70,13 +70,13 @@ class Simulation {
 
   constructor(syncTypes, reportsDescendantChanges) {
     this.model.reportsDescendantChanges = reportsDescendantChanges;
-    this.phones = syncTypes.map((syncType, index) => {
+    this.devices = syncTypes.map((syncType, index) => {
       const options = { caseSensitive: index === 1, model: this.model, chunkSize: 2_000_000 };
       const fixture = createPair(syncType, options);
       fixture.fileSystem.files.createDirectory(TRASH_DIRECTORY);
       return {
         ...fixture,
-        actor: createPhoneActor(fixture.fileSystem.files, LOCAL_ROOT),
+        actor: createDeviceActor(fixture.fileSystem.files, LOCAL_ROOT),
         syncedMd5s: new Set(),
         createdIds: new Set(),
         report: { conflicts: [], heldDeletions: [] },
@@ -90,7 +90,7 @@ class Simulation {
   }
 
   listActors() {
-    return [this.driveActor, ...this.phones.map(({ actor }) => actor)];
+    return [this.driveActor, ...this.devices.map(({ actor }) => actor)];
   }
 
   readTrashMd5s({ fileSystem }) {
@@ -109,13 +109,13 @@ class Simulation {
   }
 
   async applyStep(step) {
-    const phone = this.phones[step.phone];
+    const device = this.devices[step.device];
     if (step.type === 'run') {
-      await this.runAndCheckConvergence(phone, step);
+      await this.runAndCheckConvergence(device, step);
     } else if (step.type === 'changeSyncType') {
-      phone.pair.syncType = step.syncType;
+      device.pair.syncType = step.syncType;
     } else if (step.type === 'corruptIndex') {
-      phone.fileSystem.files.writeFile(`${STATE_DIRECTORY}/index/manifest.json`, '');
+      device.fileSystem.files.writeFile(`${STATE_DIRECTORY}/index/manifest.json`, '');
     } else if (step.type === 'feed') {
       this.controlFeed(step.action);
     } else {
@@ -137,8 +137,8 @@ class Simulation {
 
   /** Returns the MD5s that the edit added to, and removed from, the actor's side. */
   applyEdit(edit) {
-    const phone = this.phones[edit.actor];
-    const actor = phone?.actor ?? this.driveActor;
+    const device = this.devices[edit.actor];
+    const actor = device?.actor ?? this.driveActor;
     const previousMd5s = actor.readMd5s();
     const listPaths = () => actor.listItems().map((item) => item.split(':')[0]);
     const previousPaths = this.hasVacatedPath ? [] : listPaths();
@@ -149,11 +149,11 @@ class Simulation {
       const size = RESUMABLE_THRESHOLD_BYTES + 10 + 2 * this.versions.size;
       actor.write(edit, this.createVersion(edit, size));
     } else if (edit.type === 'writeSameStat') {
-      const stat = phone.getLocalStat(edit.path);
+      const stat = device.getLocalStat(edit.path);
       if (stat?.type === 'file') {
         actor.write(edit, this.createVersion(edit, stat.size), stat.modifiedAt);
-        // Once it has synced, a move can also hide this edit on the other phone.
-        this.phones.forEach((anyPhone) => (anyPhone.hasHiddenEdit = true));
+        // Once it has synced, a move can also hide this edit on the other device.
+        this.devices.forEach((anyDevice) => (anyDevice.hasHiddenEdit = true));
       }
     } else {
       actor[edit.type](edit);
@@ -167,43 +167,45 @@ class Simulation {
     return { addedMd5s, removedMd5s };
   }
 
-  markSyncedVersions(phone) {
+  markSyncedVersions(device) {
     const remoteMd5s = this.driveActor.readMd5s();
-    const localMd5s = phone.actor.readMd5s();
-    localMd5s.filter((md5) => remoteMd5s.includes(md5)).forEach((md5) => phone.syncedMd5s.add(md5));
+    const localMd5s = device.actor.readMd5s();
+    localMd5s
+      .filter((md5) => remoteMd5s.includes(md5))
+      .forEach((md5) => device.syncedMd5s.add(md5));
     return [...localMd5s, ...remoteMd5s];
   }
 
   /** Performs one run, and checks the invariants that hold whatever happens during it. */
-  async runPhone(phone, { choice = 'keep_both', events = [] } = {}) {
-    const { pair, report } = phone;
+  async runDevice(device, { choice = 'keep_both', events = [] } = {}) {
+    const { pair, report } = device;
     const unsyncedMd5s = new Set(
-      this.markSyncedVersions(phone).filter((md5) => !phone.syncedMd5s.has(md5)),
+      this.markSyncedVersions(device).filter((md5) => !device.syncedMd5s.has(md5)),
     );
     const decisions = {
       conflictAnswers: report.conflicts.map((conflict) => ({ conflict, choice })),
       deletionAnswer: { deletions: report.heldDeletions, choice: 'delete' },
     };
-    const onReport = (newReport) => (phone.report = newReport);
+    const onReport = (newReport) => (device.report = newReport);
     const startRun = () =>
-      phone.createEngine().runSync({ pair, runId: 'run', trigger: 'auto', decisions, onReport });
+      device.createEngine().runSync({ pair, runId: 'run', trigger: 'auto', decisions, onReport });
     const isTruncating = events.some(({ type }) => type === 'truncateTransfers');
     const observeSides = () => {
       if (isTruncating) {
         this.model.listFiles(null).forEach(({ md5 }) => this.completeMd5s.add(md5));
       }
-      return this.markSyncedVersions(phone);
+      return this.markSyncedVersions(device);
     };
 
-    const { run, calls } = await runWithEvents(phone, startRun, events, (edit) => {
+    const { run, calls } = await runWithEvents(device, startRun, events, (edit) => {
       observeSides();
       const { addedMd5s, removedMd5s } = this.applyEdit(edit);
-      if (edit.actor === 'drive' || this.phones[edit.actor] === phone) {
+      if (edit.actor === 'drive' || this.devices[edit.actor] === device) {
         addedMd5s
-          .filter((md5) => !phone.syncedMd5s.has(md5))
+          .filter((md5) => !device.syncedMd5s.has(md5))
           .forEach((md5) => unsyncedMd5s.add(md5));
         // A transfer in flight can still complete, which syncs a version that is already gone.
-        removedMd5s.forEach((md5) => unsyncedMd5s.delete(md5) && phone.syncedMd5s.add(md5));
+        removedMd5s.forEach((md5) => unsyncedMd5s.delete(md5) && device.syncedMd5s.add(md5));
       }
     });
 
@@ -211,14 +213,14 @@ class Simulation {
     const sideMd5s = observeSides();
     invariants.assertContentKept(
       requiredMd5s,
-      [sideMd5s, this.readTrashMd5s(phone)],
+      [sideMd5s, this.readTrashMd5s(device)],
       this.versions,
     );
     invariants.assertVersionsComplete(sideMd5s, this.completeMd5s);
     calls
       .filter(({ method }) => method === 'upload' || method === 'createFolder')
-      .forEach(({ fileId }) => phone.createdIds.add(fileId));
-    invariants.assertNoDuplicate(this.model.listFiles(null), phone.createdIds);
+      .forEach(({ fileId }) => device.createdIds.add(fileId));
+    invariants.assertNoDuplicate(this.model.listFiles(null), device.createdIds);
     invariants.assertDirectionRespected(pair.syncType, calls);
     if (!this.hasVacatedPath) {
       invariants.assertNothingDeleted(calls);
@@ -226,36 +228,39 @@ class Simulation {
     return run;
   }
 
-  async runAndCheckConvergence(phone, step?) {
-    const run = await this.runPhone(phone, step);
+  async runAndCheckConvergence(device, step?) {
+    const run = await this.runDevice(device, step);
     if (!step?.events?.length && !this.isFeedLagging) {
-      assert.ok(run.failed === 0 && !run.errorCode, `Convergence: ${JSON.stringify(phone.report)}`);
-      if (run.result === 'success' && !phone.hasHiddenEdit) {
-        if (isTwoWay(phone.pair.syncType) && phone.report.unsyncedItems.length === 0) {
-          invariants.assertSidesEqual(phone.actor.listItems(), this.driveActor.listItems());
+      assert.ok(
+        run.failed === 0 && !run.errorCode,
+        `Convergence: ${JSON.stringify(device.report)}`,
+      );
+      if (run.result === 'success' && !device.hasHiddenEdit) {
+        if (isTwoWay(device.pair.syncType) && device.report.unsyncedItems.length === 0) {
+          invariants.assertSidesEqual(device.actor.listItems(), this.driveActor.listItems());
         }
         if (!invariants.isRunIdle(run)) {
-          invariants.assertRunIdle(await this.runPhone(phone));
+          invariants.assertRunIdle(await this.runDevice(device));
         }
       }
     }
     return run;
   }
 
-  /** Syncs both phones without faults until they stop changing the drive. */
+  /** Syncs both devices without faults until they stop changing the drive. */
   async runUntilIdle() {
     this.controlFeed('resume');
-    const currentPhones = new Set();
-    for (let runCount = 0; currentPhones.size < this.phones.length; runCount += 1) {
-      assert.ok(runCount < MAX_FINAL_RUNS, 'Convergence: the phones keep changing the drive');
-      const phone = this.phones[runCount % this.phones.length];
+    const currentDevices = new Set();
+    for (let runCount = 0; currentDevices.size < this.devices.length; runCount += 1) {
+      assert.ok(runCount < MAX_FINAL_RUNS, 'Convergence: the devices keep changing the drive');
+      const device = this.devices[runCount % this.devices.length];
       const changeCount = this.model.changes.entries.length;
-      const { result } = await this.runAndCheckConvergence(phone);
+      const { result } = await this.runAndCheckConvergence(device);
       if (this.model.changes.entries.length > changeCount) {
-        currentPhones.clear();
+        currentDevices.clear();
       }
       if (result === 'success') {
-        currentPhones.add(phone);
+        currentDevices.add(device);
       }
     }
 
@@ -263,7 +268,7 @@ class Simulation {
     const requiredMd5s = [...this.versions.keys()].filter((md5) => !this.discardedMd5s.has(md5));
     const locations = [
       ...this.listActors().map((actor) => actor.readMd5s()),
-      ...this.phones.map((phone) => this.readTrashMd5s(phone)),
+      ...this.devices.map((device) => this.readTrashMd5s(device)),
     ];
     invariants.assertContentKept(requiredMd5s, locations, this.versions);
   }

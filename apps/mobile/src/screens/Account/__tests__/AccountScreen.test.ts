@@ -35,7 +35,7 @@ test('a slow service shows progress, and counts as a cancellation after 20 s', a
   expect(screen.getByText('Sign-in cancelled')).toBeOnTheScreen();
 });
 
-test('asks to connect for as long as the phone is offline', async () => {
+test('asks to connect for as long as the device is offline', async () => {
   const app = await renderSignedOutApp();
   await actAndFlush(() => app.networkMonitor.setStatus('offline'));
   expect(screen.getByText('Connect to sign in')).toBeOnTheScreen();

@@ -105,7 +105,7 @@ describe('files that are gone from the drive', () => {
   });
 });
 
-describe('files that are gone from the phone', () => {
+describe('files that are gone from the device', () => {
   beforeEach(() => openReview({ deletedLocalPaths: HELD_PATHS }));
 
   test('are downloaded again when kept', async () => {

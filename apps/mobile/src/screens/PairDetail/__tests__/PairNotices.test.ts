@@ -117,7 +117,7 @@ test('a full drive offers Retry', async () => {
   expect(app.driveStore.files.readTexts('Notes')).toEqual({ 'a.md': 'content' });
 });
 
-test('a full phone leads to Recently deleted', async () => {
+test('a full device leads to Recently deleted', async () => {
   await openFailedPair(({ driveStore, fileSystem }) => {
     driveStore.files.writeFile('Notes/video.mp4', generateContent(2e9));
     fileSystem.setFreeSpace(1e9);

@@ -42,7 +42,7 @@ describe('browsing', () => {
     expect(screen.getByRole('button', { name: 'Select' })).toBeDisabled();
   });
 
-  test('Retry lists the drive once the phone is online', async () => {
+  test('Retry lists the drive once the device is online', async () => {
     const app = await openRemotePicker(({ networkMonitor }) => networkMonitor.setStatus('offline'));
     expect(screen.getByRole('heading', { name: 'Drive unavailable – retry' })).toBeOnTheScreen();
     await actAndFlush(() => app.networkMonitor.setStatus('unmetered'));

@@ -78,7 +78,7 @@ describe('files missing from the drive', () => {
   });
 });
 
-test('a file missing from the phone can be downloaded again', async () => {
+test('a file missing from the device can be downloaded again', async () => {
   const pair = await addPair(app, {
     syncType: 'download_only',
     remoteFiles: FILES,

@@ -65,7 +65,7 @@ test.each([
 });
 
 test.each([TransientError, OfflineError])(
-  '%p from the backend is a service error while the phone is online',
+  '%p from the backend is a service error while the device is online',
   async (ErrorType) => {
     const fixture = await startLifecycle();
     fixture.authClient.errors.exchangeDriveCode = new ErrorType();

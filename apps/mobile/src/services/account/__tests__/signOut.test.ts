@@ -16,7 +16,7 @@ describe.each(['signOut', 'deleteAccount'])('%s', (method) => {
     expect(fixture.onRefreshRefused).not.toHaveBeenCalled();
   });
 
-  test('leaves no credential on the phone', async () => {
+  test('leaves no credential on the device', async () => {
     const fixture = await startSignedIn();
 
     await fixture[method]();

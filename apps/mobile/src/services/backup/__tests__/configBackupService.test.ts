@@ -31,7 +31,7 @@ async function createBackedUpPair(options = {}) {
   return { app, pair };
 }
 
-async function restoreOnNewPhone(options) {
+async function restoreOnNewDevice(options) {
   const { app, pair } = await createBackedUpPair(options);
   const newApp = await createApp({ model: app.driveStore.model });
   await restoreLatestBackup(newApp);
@@ -112,8 +112,8 @@ test('a restore that cannot be saved replaces nothing and keeps the FileIndex', 
   expect(getReport(app, pair).fileCount).toBe(2);
 });
 
-test('on a new phone the first run with storage access creates the local root', async () => {
-  const { app, pair } = await restoreOnNewPhone();
+test('on a new device the first run with storage access creates the local root', async () => {
+  const { app, pair } = await restoreOnNewDevice();
   app.storageAccess.isPermissionGranted = false;
   await syncAll(app);
 
@@ -124,7 +124,7 @@ test('on a new phone the first run with storage access creates the local root', 
 });
 
 test('a restored root that disappears after its first run is not created again', async () => {
-  const { app, pair } = await restoreOnNewPhone();
+  const { app, pair } = await restoreOnNewDevice();
   await syncAll(app);
   app.fileSystem.files.removePath(pair.localUri);
 
@@ -135,7 +135,7 @@ test('a restored root that disappears after its first run is not created again',
 });
 
 test('the missing root of a restored upload_only pair is reported, not created', async () => {
-  const { app } = await restoreOnNewPhone({ syncType: 'upload_only' });
+  const { app } = await restoreOnNewDevice({ syncType: 'upload_only' });
 
   await syncAll(app);
 
@@ -143,7 +143,7 @@ test('the missing root of a restored upload_only pair is reported, not created',
 });
 
 test('a full disk is named when it prevents the creation of a restored root', async () => {
-  const { app } = await restoreOnNewPhone();
+  const { app } = await restoreOnNewDevice();
   app.fileSystem.faults.noSpace = true;
 
   await syncAll(app);
@@ -151,7 +151,7 @@ test('a full disk is named when it prevents the creation of a restored root', as
   expect(listPairs(app)).toMatchObject([{ lastError: 'device_full' }]);
 });
 
-test('a restored root that is created empty on the same phone trashes nothing', async () => {
+test('a restored root that is created empty on the same device trashes nothing', async () => {
   const { app, pair } = await createBackedUpPair();
   app.fileSystem.files.removePath(pair.localUri);
 

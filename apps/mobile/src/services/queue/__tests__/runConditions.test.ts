@@ -71,7 +71,7 @@ test('syncWaitingPairs covers one run only', async () => {
   expect(listWaitingPairIds(app)).toEqual([pair.id]);
 });
 
-test('a waiting pair keeps waiting while the phone is offline', async () => {
+test('a waiting pair keeps waiting while the device is offline', async () => {
   const { app, pair } = await createWaitingPair();
 
   app.networkMonitor.setStatus('offline');

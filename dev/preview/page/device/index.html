@@ -3,7 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <title>Pairfold</title>
-    <link rel="stylesheet" href="./phone.css" />
+    <link rel="stylesheet" href="./device.css" />
     <link rel="stylesheet" href="./dialogs.css" />
   </head>
   <body>

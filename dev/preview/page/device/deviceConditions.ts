@@ -2,7 +2,7 @@ import type { NetworkStatus } from '@pairfold/mobile/src/ports/networkMonitor';
 import { createStore } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-/** The state of the simulated phone, which the panel edits. */
+/** The state of the simulated device, which the panel edits. */
 export interface DeviceConditions {
   networkStatus: NetworkStatus;
   /** Null when unlimited. */
