@@ -1,5 +1,3 @@
-import './deprecationFilter';
-
 import { createFakeDependencies } from '@pairfold/dev/fakes/createFakeDependencies';
 import { PRIMARY_STORAGE_PATH } from '@pairfold/dev/fakes/fakeStorageAccess';
 import { fireEvent, render, screen } from '@testing-library/react-native';
