@@ -8,8 +8,8 @@ const BLOCK_BYTES = 256 * 1024;
 /** Yields a range of a file in blocks, and ends early at the end of the file. */
 export async function* readFileBlocks(
   path: string,
-  offset = 0,
-  length = Infinity,
+  offset: number,
+  length: number,
 ): AsyncGenerator<Buffer> {
   const descriptor = translateErrors(() => openSync(path, 'r'));
   try {

@@ -3,11 +3,16 @@ import fs, { type Stats } from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
 
 import { joinPath, type DirectoryEntry, type FileStat, type FileSystem } from '@pairfold/domain';
+import pLimit from 'p-limit';
 
-import { readFileBlocks } from './fileBlocks';
 import { getErrno, toFileSystemError } from './fileSystemErrors';
 
 const STATS_PER_TASK = 100;
+
+/** As on Android. Unlimited hashes would all end together, and so delay the first upload. */
+const limitHashing = pLimit(4);
+/** Shared by all hashes, each of which consumes its block before it yields. */
+const hashBuffer = Buffer.allocUnsafe(256 * 1024);
 
 /**
  * Runs `operation` in a task of its own, as a native module would. Short operations use the
@@ -85,8 +90,17 @@ async function movePath(sourcePath: string, targetPath: string): Promise<void> {
 
 async function computeMd5(path: string): Promise<string> {
   const hash = createHash('md5');
-  for await (const block of readFileBlocks(path)) {
-    hash.update(block);
+  const descriptor = fs.openSync(path, 'r');
+  try {
+    let byteCount: number;
+    while ((byteCount = fs.readSync(descriptor, hashBuffer)) > 0) {
+      hash.update(hashBuffer.subarray(0, byteCount));
+      if (byteCount === hashBuffer.length) {
+        await setImmediate();
+      }
+    }
+  } finally {
+    fs.closeSync(descriptor);
   }
   return hash.digest('hex');
 }
@@ -110,7 +124,7 @@ export function createNodeFileSystem(): FileSystem {
     readText: (path) => runOperation(() => fs.readFileSync(path, 'utf8')),
     writeText: (path, text) => runOperation(() => fs.writeFileSync(path, text)),
     appendText: (path, text) => runOperation(() => fs.appendFileSync(path, text)),
-    computeMd5,
+    computeMd5: (path) => limitHashing(() => runOperation(() => computeMd5(path))),
     setModifiedTime: (path, modifiedAt) =>
       runOperation(() => fs.utimesSync(path, new Date(), new Date(modifiedAt))),
     getFreeSpace: (path) => runOperation(() => getFreeSpace(path)),
