@@ -1,5 +1,5 @@
 // Builds the functions and runs the Auth, Firestore and Functions emulators, with no Firebase
-// account and no request beyond this computer.
+// account. The only outside requests download the CLI and the Firestore emulator, when missing.
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';

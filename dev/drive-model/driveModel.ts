@@ -5,7 +5,6 @@ import {
   QuotaExceededError,
   type DriveFile,
   type DriveQuota,
-  type EpochMs,
 } from '@pairfold/domain';
 
 import { FileContent } from '../fakes/fileContent';
@@ -25,8 +24,6 @@ const DEFAULT_LIMIT_BYTES = 100e9;
 export interface DriveModelOptions {
   /** Distinguishes the IDs of different accounts. */
   idPrefix?: string;
-  /** Defaults to `Date.now`. */
-  getTime?: () => EpochMs;
   state?: DriveState;
   /** Called whenever the result of `getState` changes. */
   onChange?: () => void;
@@ -103,13 +100,9 @@ export class DriveModel {
     return this.reversesListings ? files.reverse() : files;
   }
 
-  /** Listings keep showing the current state until `resumeListings`. */
+  /** Later listings omit every change that follows this call. */
   pauseListings(): void {
     this.listedTable = new ItemTable(this.listedTable.listItems());
-  }
-
-  resumeListings(): void {
-    this.listedTable = this.table;
   }
 
   /** Like the real drive, allows duplicate names, any character, and a trashed parent. */
@@ -227,7 +220,7 @@ export class DriveModel {
       type,
       size: content.size,
       md5: type === 'file' ? content.md5 : null,
-      modifiedTime: modifiedTime ?? (this.options.getTime ?? Date.now)(),
+      modifiedTime: modifiedTime ?? Date.now(),
       version: 1,
       trashed: parent?.trashed ?? false,
     };

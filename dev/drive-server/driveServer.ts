@@ -38,7 +38,6 @@ export interface DriveServerOptions {
   port?: number;
   /** Persists the drives there. By default they are in memory. */
   dataDirectory?: string;
-  link?: Partial<LinkSettings>;
   /** Express middleware that runs before the Drive routes, with the request body unread. */
   extraHandler?: RequestHandler;
   /**
@@ -80,7 +79,7 @@ export async function startDriveServer(options: DriveServerOptions = {}): Promis
   }
 
   const context: PipelineContext = {
-    link: new Link({ ...UNLIMITED_LINK, ...options.link }),
+    link: new Link({ ...UNLIMITED_LINK }),
     faults: createServerFaults(),
     counters: { requestCount: 0, receivedBytes: 0, sentBytes: 0 },
     async findDrive(accessToken) {

@@ -20,6 +20,7 @@ import { createFakeOAuthConsent, type FakeOAuthConsent } from './fakeOAuthConsen
 import { createFakeSecureStore, type FakeSecureStore } from './fakeSecureStore';
 import { createFakeShareSheet, type FakeShareSheet } from './fakeShareSheet';
 import {
+  APP_DIRECTORY_PATH,
   createFakeStorageAccess,
   PRIMARY_STORAGE_PATH,
   SD_CARD_PATH,
@@ -27,8 +28,6 @@ import {
   type FakeStorageAccess,
 } from './fakeStorageAccess';
 import { createMemoryFileSystem, type MemoryFileSystem } from './memoryFileSystem';
-
-const APP_DIRECTORY = '/data/user/0/app.pairfold/files';
 
 export interface FakeDependencies extends AppDependencies {
   /** The store that `createDriveStore` returns. It is offline while `networkMonitor` is. */
@@ -52,7 +51,7 @@ export function createFakeDependencies(
 ): FakeDependencies {
   const fileSystem = createMemoryFileSystem();
   for (const path of [
-    APP_DIRECTORY,
+    APP_DIRECTORY_PATH,
     PRIMARY_STORAGE_PATH,
     SD_CARD_PATH,
     ...SYSTEM_DIRECTORY_PATHS,
@@ -77,7 +76,7 @@ export function createFakeDependencies(
   });
 
   return {
-    appDirectory: APP_DIRECTORY,
+    appDirectory: APP_DIRECTORY_PATH,
     fileSystem,
     driveStore,
     createDriveStore(tokenProvider) {

@@ -1,5 +1,6 @@
 import type { StorageAccess, StorageVolume } from '@pairfold/mobile/src/ports/storageAccess';
 
+export const APP_DIRECTORY_PATH = '/data/user/0/app.pairfold/files';
 export const PRIMARY_STORAGE_PATH = '/storage/emulated/0';
 export const SD_CARD_PATH = '/storage/1A2B-3C4D';
 export const SYSTEM_DIRECTORY_PATHS = ['/system/fonts', '/system/media'];

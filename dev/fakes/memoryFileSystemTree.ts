@@ -10,6 +10,9 @@ import {
 
 import type { FileContent } from './fileContent';
 
+/** The Android adapter reports modified times in whole seconds. */
+const TIME_RESOLUTION_MS = 1000;
+
 interface NodeBase {
   name: string;
   modifiedAt: EpochMs;
@@ -21,10 +24,6 @@ export type MemoryNode = FileNode | DirectoryNode | (NodeBase & { type: 'special
 export interface MemoryTreeOptions {
   /** Defaults to false, like Android's shared storage. */
   caseSensitive?: boolean;
-  /** Modified times are floored to a multiple of this. Defaults to 1000, like the Android adapter. */
-  timeResolutionMs?: number;
-  /** Defaults to `Date.now`. */
-  getTime?: () => EpochMs;
 }
 
 export function getNodeStat(node: MemoryNode): FileStat {
@@ -145,12 +144,11 @@ export class MemoryTree {
     siblings.set(key, node);
   }
 
-  private createBase(path: string, modifiedAt = (this.options.getTime ?? Date.now)()): NodeBase {
+  private createBase(path: string, modifiedAt = Date.now()): NodeBase {
     return { name: getBaseName(path), modifiedAt: this.floorTime(modifiedAt) };
   }
 
   private floorTime(time: EpochMs): EpochMs {
-    const { timeResolutionMs = 1000 } = this.options;
-    return Math.floor(time / timeResolutionMs) * timeResolutionMs;
+    return Math.floor(time / TIME_RESOLUTION_MS) * TIME_RESOLUTION_MS;
   }
 }

@@ -16,7 +16,7 @@ const hashBuffer = Buffer.allocUnsafe(256 * 1024);
 
 /**
  * Runs `operation` in a task of its own, as a native module would. Short operations use the
- * synchronous calls, each of which is several times cheaper than a trip through the thread pool.
+ * synchronous calls, each of which is several times cheaper than a call on the thread pool.
  */
 async function runOperation<Result>(operation: () => Result | Promise<Result>): Promise<Result> {
   await setImmediate();

@@ -16,7 +16,7 @@ if (process.env.TEST_WORKER_INDEX === undefined) {
 }
 
 export default defineConfig({
-  outputDir: '../test-results',
+  outputDir: '../test-results/flows',
   // The stack has fixed ports and one simulated device.
   workers: 1,
   reporter: 'list',

@@ -1,19 +1,12 @@
-import { mkdtempSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions } from '../browser/launchOptions';
-
-// Playwright empties its output directory, so concurrent runs each need one. Workers inherit it.
-process.env.GALLERY_OUTPUT_DIRECTORY ??= mkdtempSync(join(tmpdir(), 'pairfold-gallery-'));
 
 export default defineConfig({
   testDir: 'scenes',
   testMatch: '*.scene.ts',
   globalSetup: './startGalleryServer.ts',
-  outputDir: process.env.GALLERY_OUTPUT_DIRECTORY,
+  outputDir: '../test-results/gallery',
   fullyParallel: true,
   reporter: 'list',
   timeout: 90_000,

@@ -29,7 +29,6 @@ export interface GrantStore {
   findAccessGrant: (accessToken: string) => Grant | undefined;
   findRefreshGrant: (refreshToken: string) => Grant | undefined;
   hasRefreshToken: (accountId: string) => boolean;
-  expireAccessTokens: () => void;
   /** Invalidates every token of the account, on all of its devices. */
   revokeGrant: (accountId: string) => void;
 }
@@ -82,7 +81,6 @@ export function createGrantStore(dataDirectory?: string): GrantStore {
       state.refreshTokens.find(({ token }) => token === refreshToken),
     hasRefreshToken: (accountId) =>
       state.refreshTokens.some((grant) => grant.accountId === accountId),
-    expireAccessTokens: () => updateState({ accessTokens: [] }),
     revokeGrant: (accountId) =>
       updateState({
         refreshTokens: state.refreshTokens.filter((grant) => grant.accountId !== accountId),

@@ -1,7 +1,7 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
 
-import { DRIVE_SCOPE, OAUTH_SCOPES } from '@pairfold/domain';
+import { DRIVE_SCOPE } from '@pairfold/domain';
 
 import { DRIVE_SERVER_URL, LOOPBACK_HOST, PREVIEW_PORT } from '../../firebase/testConfiguration';
 import { handleConsentForm, handleConsentPage, handleTestConsent } from './authorizationEndpoint';
@@ -23,14 +23,12 @@ const PREVIEW_ORIGINS = [LOOPBACK_HOST, 'localhost'].map(
 const OUTAGE_PATHS = [OAUTH_PATHS.token, OAUTH_PATHS.revoke, OAUTH_PATHS.certificates];
 
 /** A local implementation of the Google OAuth endpoints that Pairfold uses. */
-export interface OAuthProvider extends Pick<GrantStore, 'expireAccessTokens' | 'revokeGrant'> {
+export interface OAuthProvider extends Pick<GrantStore, 'revokeGrant'> {
   readonly faults: OAuthFaults;
   /** Resolves with false, leaving the body unread, for a path outside `/oauth/`. */
   handleRequest(request: IncomingMessage, response: ServerResponse): Promise<boolean>;
   /** Returns null when `accessToken` is unknown, expired or revoked, or lacks the drive scope. */
   getAccountId(accessToken: string): string | null;
-  /** Issues a token with the drive scope, without a consent. */
-  issueAccessToken(accountId: string): string;
 }
 
 export interface OAuthProviderOptions {
@@ -100,9 +98,6 @@ export function createOAuthProvider({ dataDirectory }: OAuthProviderOptions = {}
       const grant = grantStore.findAccessGrant(accessToken);
       return grant?.scopes.includes(DRIVE_SCOPE) ? grant.accountId : null;
     },
-    issueAccessToken: (accountId) =>
-      grantStore.issueAccessToken({ accountId, scopes: OAUTH_SCOPES }),
-    expireAccessTokens: grantStore.expireAccessTokens,
     revokeGrant: grantStore.revokeGrant,
   };
 }

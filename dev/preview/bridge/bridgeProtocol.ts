@@ -13,8 +13,6 @@ import {
 /** One WebSocket carries every call, because a browser opens only six HTTP connections per host. */
 export const BRIDGE_PATH = '/bridge';
 
-export const APP_DIRECTORY_PATH = '/data/user/0/app.pairfold/files';
-
 export type SerializedRequest<Request> = Omit<Request, 'signal' | 'onProgress'>;
 
 export interface HttpFunctions {

@@ -3,8 +3,11 @@ import { join } from 'node:path';
 
 import { containsPath, FileSystemError } from '@pairfold/domain';
 
-import { PRIMARY_STORAGE_PATH, SD_CARD_PATH } from '../../fakes/fakeStorageAccess';
-import { APP_DIRECTORY_PATH } from './bridgeProtocol';
+import {
+  APP_DIRECTORY_PATH,
+  PRIMARY_STORAGE_PATH,
+  SD_CARD_PATH,
+} from '../../fakes/fakeStorageAccess';
 
 /** The subdirectories of the data directory that the app sees, and their Android paths. */
 export const DEVICE_MOUNTS = [

@@ -1,8 +1,7 @@
 import { mkdirSync, rmSync } from 'node:fs';
 
-import { PRIMARY_STORAGE_PATH } from '@pairfold/dev/fakes/fakeStorageAccess';
+import { APP_DIRECTORY_PATH, PRIMARY_STORAGE_PATH } from '@pairfold/dev/fakes/fakeStorageAccess';
 import { LOOPBACK_HOST, PREVIEW_PORT } from '@pairfold/dev/firebase/testConfiguration';
-import { APP_DIRECTORY_PATH } from '@pairfold/dev/preview/bridge/bridgeProtocol';
 import { resolveDevicePath } from '@pairfold/dev/preview/bridge/deviceMounts';
 import { expect, test as baseTest } from '@playwright/test';
 

@@ -5,13 +5,13 @@ function waitUntilChoicesEnabled({ page }: SceneDriver): Promise<void> {
 }
 
 defineScene('conflict-one', {
-  setUp: ({ sample }) => sample.raiseConflicts(1),
+  setUp: ({ sample }) => sample.createConflicts(1),
   runSteps: waitUntilChoicesEnabled,
   expectedText: 'Changed in both places',
 });
 
 defineScene('conflict-several', {
-  setUp: ({ sample }) => sample.raiseConflicts(20),
+  setUp: ({ sample }) => sample.createConflicts(20),
   runSteps: async (app) => {
     await waitUntilChoicesEnabled(app);
     await app.pressControl('checkbox', 'Apply to all in this run');

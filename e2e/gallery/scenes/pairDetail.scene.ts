@@ -62,7 +62,7 @@ defineScene('pair-detail-error', {
 
 defineScene('pair-detail-conflict-pending', {
   setUp: async ({ sample, services }) => {
-    await sample.raiseConflicts(2);
+    await sample.createConflicts(2);
     services.decisions.dismissConflicts();
   },
   runSteps: (app) => app.pressControl('button', 'Notes'),

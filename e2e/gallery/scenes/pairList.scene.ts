@@ -66,7 +66,7 @@ defineScene('pair-list-syncing', {
 
 defineScene('pair-list-conflict-pending', {
   setUp: async ({ sample, services }) => {
-    await sample.raiseConflicts(2);
+    await sample.createConflicts(2);
     services.decisions.dismissConflicts();
   },
   expectedText: '2 conflicts need you',

@@ -1,14 +1,14 @@
-import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
 import { createServer } from 'node:http';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { OAUTH_SCOPES } from '@pairfold/domain';
-import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 
 import { TEST_OAUTH_CLIENT, TEST_OAUTH_CLIENT_SECRET } from '../../../firebase/testConfiguration';
+import { createTestDirectory } from '../../../node/__tests__/testDirectory';
+import { listenOnLoopback } from '../../../node/loopbackServer';
 import { SECOND_TEST_ACCOUNT, TEST_ACCOUNT } from '../../../testAccounts';
+import { ACCESS_TOKEN_LIFETIME_SECONDS } from '../grantStore';
 import { OAUTH_PATHS } from '../oauthPaths';
 import { createOAuthProvider } from '../oauthProvider';
 
@@ -18,16 +18,13 @@ const CODE_CHALLENGE = 'E9Melhoa2OwvFrEMTJguCHaoeK1t8URWbuGJSstw-cM';
 
 let provider;
 const server = createServer((request, response) => void provider.handleRequest(request, response));
-await once(server.listen(0, '127.0.0.1'), 'listening');
-const providerUrl = `http://127.0.0.1:${server.address().port}`;
+const { url: providerUrl, close: closeServer } = await listenOnLoopback(server);
 
 beforeEach(() => {
   provider = createOAuthProvider();
 });
 
-afterAll(() => {
-  server.close();
-});
+afterAll(() => closeServer());
 
 function createAuthorizationPath(query = {}) {
   return `${OAUTH_PATHS.authorize}?${new URLSearchParams({
@@ -137,12 +134,14 @@ test.each([{ access_type: 'online' }, { prompt: 'select_account' }])(
   },
 );
 
-test('expireAccessTokens invalidates issued access tokens', () => {
-  const accessToken = provider.issueAccessToken(TEST_ACCOUNT.id);
+test('an access token expires at the end of its lifetime', async () => {
+  const tokens = await exchangeCode(await submitConsent());
+  const expiresAt = Date.now() + ACCESS_TOKEN_LIFETIME_SECONDS * 1000;
 
-  provider.expireAccessTokens();
+  const clock = vi.spyOn(Date, 'now').mockReturnValue(expiresAt);
+  onTestFinished(() => clock.mockRestore());
 
-  expect(provider.getAccountId(accessToken)).toBeNull();
+  expect(provider.getAccountId(tokens.access_token)).toBeNull();
 });
 
 test("a revocation also invalidates the account's other refresh tokens", async () => {
@@ -157,8 +156,7 @@ test("a revocation also invalidates the account's other refresh tokens", async (
 });
 
 test('a refresh token survives a restart with a data directory', async () => {
-  const dataDirectory = mkdtempSync(join(tmpdir(), 'pairfold-oauth-'));
-  onTestFinished(() => rmSync(dataDirectory, { recursive: true }));
+  const dataDirectory = await createTestDirectory();
   provider = createOAuthProvider({ dataDirectory });
   const { refresh_token } = await exchangeCode(await submitConsent());
 

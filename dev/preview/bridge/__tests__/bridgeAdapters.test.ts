@@ -76,7 +76,7 @@ describe('HttpClient', () => {
 });
 
 describe.each([
-  ['phone', { accountId: null, path: PRIMARY_STORAGE_PATH }],
+  ['device', { accountId: null, path: PRIMARY_STORAGE_PATH }],
   ['drive', { accountId: TEST_ACCOUNT.id, path: '' }],
 ])('panel on the %s', (_side, root) => {
   const location = { ...root, path: `${root.path}/note.md` };

@@ -3,9 +3,9 @@ import type { AppDependencies } from '@pairfold/mobile/src/ports/appDependencies
 
 import { FakeAdSlot } from '../../../fakes/fakeAdSlot';
 import { createFakeDeviceInfo } from '../../../fakes/fakeDeviceInfo';
+import { APP_DIRECTORY_PATH } from '../../../fakes/fakeStorageAccess';
 import { DRIVE_SERVER_URL } from '../../../firebase/testConfiguration';
 import type { BridgeClient } from '../../bridge/bridgeClient';
-import { APP_DIRECTORY_PATH } from '../../bridge/bridgeProtocol';
 import { mapFileSystemPaths, mapHttpClientPaths } from '../../bridge/pathMapping';
 import { createSignInDependencies } from './signInDependencies';
 import {

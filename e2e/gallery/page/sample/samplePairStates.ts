@@ -7,7 +7,7 @@ import type { SampleRuns } from './sampleRuns';
 /** Each method starts with `createSyncedPairs`. */
 export interface SamplePairStates {
   /** Leaves the Conflict sheet open for Notes. */
-  raiseConflicts(conflictCount: number): Promise<void>;
+  createConflicts(conflictCount: number): Promise<void>;
   holdNotesDeletions(): Promise<void>;
   /** Assigns `errorCodes` to the pairs in order, without a run. */
   createFailedPairs(errorCodes: SyncErrorCode[]): Promise<void>;
@@ -18,7 +18,7 @@ export function createSamplePairStates(
   sample: SamplePairs & SampleRuns,
 ): SamplePairStates {
   return {
-    async raiseConflicts(conflictCount) {
+    async createConflicts(conflictCount) {
       await sample.createSyncedPairs();
       await sample.editNotesOnBothSides(conflictCount);
       await services.sync.syncPair(sample.getPair('Notes').id);
