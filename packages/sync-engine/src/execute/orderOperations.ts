@@ -83,8 +83,9 @@ export function* orderOperations(operations: Operation[]): Sliced<Batch[]> {
 }
 
 /**
- * A move is structural when it moves a directory, or vacates the path of a new one. Returns those
- * moves in the order planned, each after the operations on the ancestors of its target.
+ * A move is structural when it moves a directory, vacates the path of a new one, or has a target
+ * whose row `keep_both` then drops. Returns those moves in the order planned, each after the
+ * operations on the ancestors of its target.
  */
 function* orderStructuralMoves(operations: Operation[]): Sliced<Set<Operation>> {
   const moves: MoveOperation[] = [];
@@ -100,7 +101,10 @@ function* orderStructuralMoves(operations: Operation[]): Sliced<Set<Operation>> 
 
   const orderedOperations = new Set<Operation>();
   yield* visitEach(moves, (move) => {
-    if (move.row.type === 'file' && !directoryOperations.has(getPathKey(move.sourcePath))) {
+    const hasDependent = [move.sourcePath, move.path].some((path) =>
+      directoryOperations.has(getPathKey(path)),
+    );
+    if (move.row.type === 'file' && !hasDependent) {
       return;
     }
     listAncestorPaths(getPathKey(move.path))

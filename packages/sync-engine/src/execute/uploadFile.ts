@@ -114,7 +114,6 @@ class Upload {
     if (!isLargeTransfer(local.size)) {
       await this.journalMd5();
     }
-    await checkLocalStat(context, path, local);
 
     const current = remote || isRetry ? await context.fetchRemoteFile(fileId, signal) : null;
     if (isRetry && current && current.md5 === this.intent.row.md5) {
@@ -122,6 +121,8 @@ class Upload {
       return current;
     }
     this.assertRemoteUnchanged(current);
+    // The drive's answer takes time, so the stat comes last.
+    await checkLocalStat(context, path, local);
 
     const reportOffset = (offset: number): void => context.progress.reportOffset(operation, offset);
     const localPath = context.getAbsolutePath(path);
@@ -151,10 +152,10 @@ class Upload {
       await this.journalMd5();
     }
     await checkTransferAllowed(context);
-    await checkLocalStat(context, path, local);
     if (isLastChunk && remote) {
       this.assertRemoteUnchanged(await context.fetchRemoteFile(remote.id, signal));
     }
+    await checkLocalStat(context, path, local);
   }
 
   private assertRemoteUnchanged(current: DriveFile | null): void {

@@ -9,11 +9,13 @@ const CONCURRENCY = 16;
 
 /**
  * Reads an item by its ID, which does not lag as the feed and listings do. Resolves with null, and
- * removes the item from the remote tree, when it is deleted or no longer accessible.
+ * removes the item from the remote tree, when it is deleted. A refused read also resolves with null,
+ * and counts as lost access unless `handleRefusal` is given.
  */
 export async function verifyRemoteItem(
   context: RunContext,
   fileId: string,
+  handleRefusal = (): void => context.state.remoteTree.removeFile(fileId),
 ): Promise<DriveFile | null> {
   try {
     return await context.runRequest(({ signal }) => context.fetchRemoteFile(fileId, signal));
@@ -21,7 +23,7 @@ export async function verifyRemoteItem(
     if (!(error instanceof ForbiddenError) || isFatalError(error)) {
       throw error;
     }
-    context.state.remoteTree.removeFile(fileId);
+    handleRefusal();
     return null;
   }
 }
@@ -33,14 +35,17 @@ export async function storeReportedFiles(
   options?: { isListed: boolean },
 ): Promise<void> {
   const { remoteTree } = context.state;
-  const unverifiedIds: string[] = [];
+  const unverifiedFiles: DriveFile[] = [];
   await forEachInSlices(files, (file) => {
     const stored = remoteTree.files.get(file.id);
     if (stored?.trashed && !file.trashed && file.version === stored.version) {
-      unverifiedIds.push(file.id);
+      unverifiedFiles.push(file);
     } else {
       remoteTree.putFile(file, options);
     }
   });
-  await forEachConcurrently(unverifiedIds, CONCURRENCY, (id) => verifyRemoteItem(context, id));
+  await forEachConcurrently(unverifiedFiles, CONCURRENCY, (file) =>
+    // The file is not reported again, so the report stands when it cannot be verified.
+    verifyRemoteItem(context, file.id, () => remoteTree.putFile(file, options)),
+  );
 }

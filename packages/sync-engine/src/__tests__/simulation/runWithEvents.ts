@@ -7,6 +7,12 @@ import { clearTimers, STATE_DIRECTORY } from '../pairFixture';
 export const DRIVE_WRITES = ['upload', 'uploadChunk', 'createFolder', 'moveFile', 'trash'];
 const LOCAL_WRITES = ['movePath', 'deleteEmptyDirectory', 'createDirectory'];
 
+/** An upload reads the local stat between its last check of the drive and its write. */
+function canEditBefore({ method }, { actor }) {
+  const isWrite = [...DRIVE_WRITES, ...LOCAL_WRITES].includes(method);
+  return !isWrite && !(actor === 'drive' && method === 'getStat');
+}
+
 /**
  * Performs one run while `events` happen. Resolves with the SyncRun, or null after a kill, and with
  * every call that the engine made.
@@ -33,7 +39,7 @@ export async function runWithEvents({ fileSystem, drive }, startRun, events, app
       outcome = { run: null };
     }
     pendingEdits.push(...events.filter((event) => event.edit && event.callIndex === index));
-    if (pendingEdits.length > 0 && ![...DRIVE_WRITES, ...LOCAL_WRITES].includes(call.method)) {
+    if (pendingEdits.length > 0 && pendingEdits.every(({ edit }) => canEditBefore(call, edit))) {
       await new Promise((resolve) => pausedCalls.push(resolve));
     }
     return outcome ? waitForever() : index;

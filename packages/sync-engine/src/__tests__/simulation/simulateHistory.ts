@@ -78,6 +78,8 @@ class Simulation {
         ...fixture,
         actor: createDeviceActor(fixture.fileSystem.files, LOCAL_ROOT),
         syncedMd5s: new Set(),
+        /** The versions that a person put on this device. Any other one there came from the drive. */
+        addedMd5s: new Set(),
         createdIds: new Set(),
         report: { conflicts: [], heldDeletions: [] },
         hasHiddenEdit: false,
@@ -159,10 +161,11 @@ class Simulation {
       actor[edit.type](edit);
     }
 
-    this.hasVacatedPath ||= new Set([...previousPaths, ...listPaths()]).size > listPaths().length;
+    this.hasVacatedPath ||= subtractMultiset(previousPaths, listPaths()).length > 0;
     const currentMd5s = actor.readMd5s();
     const addedMd5s = subtractMultiset(currentMd5s, previousMd5s);
     const removedMd5s = subtractMultiset(previousMd5s, currentMd5s);
+    addedMd5s.forEach((md5) => device?.addedMd5s.add(md5));
     removedMd5s.forEach((md5) => this.discardedMd5s.add(md5));
     return { addedMd5s, removedMd5s };
   }
@@ -170,8 +173,9 @@ class Simulation {
   markSyncedVersions(device) {
     const remoteMd5s = this.driveActor.readMd5s();
     const localMd5s = device.actor.readMd5s();
+    // Behind a lagging feed, a downloaded version can already be in the drive's trash.
     localMd5s
-      .filter((md5) => remoteMd5s.includes(md5))
+      .filter((md5) => remoteMd5s.includes(md5) || !device.addedMd5s.has(md5))
       .forEach((md5) => device.syncedMd5s.add(md5));
     return [...localMd5s, ...remoteMd5s];
   }
