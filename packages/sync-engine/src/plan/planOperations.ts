@@ -27,14 +27,12 @@ export function planUpload(
 }
 
 export function planDownload({ plan }: Planner, node: PathNode, resolution?: Resolution): Presence {
-  const { local, remote } = node;
+  const { local, remote, row } = node;
   if (remote) {
-    plan.operations.push({
-      type: 'download',
-      local,
-      remote,
-      ...describeTransfer(node, resolution),
-    });
+    const transfer = describeTransfer(node, resolution);
+    // A drive file with another ID is not a later version of the local file that it replaces.
+    transfer.savesReplacedFile ||= row?.remoteFileId !== remote.id;
+    plan.operations.push({ type: 'download', local, remote, ...transfer });
   }
   return ON_BOTH_SIDES;
 }
