@@ -109,5 +109,12 @@ async function moveRemoteFile(
     const move = { name, sourceParentId: remote.parentId ?? parentId, targetParentId: parentId };
     return context.driveStore.moveFile(remote.id, move, { signal });
   });
+  if (movedFile.trashed && remote.parentId !== null && remote.parentId !== parentId) {
+    // The target directory was trashed after its check, and the item can hold unsynced content.
+    const move = { name: remote.name, sourceParentId: parentId, targetParentId: remote.parentId };
+    await context.runRequest(({ signal }) =>
+      context.driveStore.moveFile(remote.id, move, { signal }),
+    );
+  }
   await recordWrittenFile(context, path, movedFile);
 }
