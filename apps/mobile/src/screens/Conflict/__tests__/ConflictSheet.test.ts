@@ -127,7 +127,7 @@ test('a file deleted on one side shows "Deleted" and has no "Keep both"', async 
 
   expect(screen.getByText('Deleted')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Keep remote' })).toHaveTextContent(
-    /Deletes it from this device/,
+    /Deletes it from this phone/,
   );
   expect(screen.queryByRole('button', { name: 'Keep both' })).not.toBeOnTheScreen();
 });
